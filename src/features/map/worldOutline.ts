@@ -1,0 +1,84 @@
+import type { LatLng } from "react-native-maps";
+
+import outline from "../../../assets/geo/world-outline.json";
+
+/** In degrees. `west` must be less than `east`: the outline does not wrap at the antimeridian. */
+export type WorldBounds = { west: number; south: number; east: number; north: number };
+
+export type Size = { width: number; height: number };
+
+/** The visible rectangle in outline units, and the points that one unit covers on screen. */
+export type Viewport = Size & { x: number; y: number; scale: number };
+
+type CountryOutline = {
+  path: string;
+  center: number[];
+  /** The side of a square with the area of the country's largest polygon. */
+  extent: number;
+};
+
+const COUNTRIES: Record<string, CountryOutline> = outline.countries;
+
+/** A filled country narrower than this dot, in points, is marked with the dot. */
+const DOT_DIAMETER = 4;
+
+export const LAND_PATH = Object.values(COUNTRIES)
+  .map(({ path }) => path)
+  .join("");
+
+/** Projects to outline units with Web Mercator. */
+function projectCoordinate({ latitude, longitude }: LatLng): { x: number; y: number } {
+  const mercatorY = Math.asinh(Math.tan((latitude * Math.PI) / 180));
+  return {
+    x: (0.5 + longitude / 360) * outline.size,
+    y: (0.5 - mercatorY / (2 * Math.PI)) * outline.size,
+  };
+}
+
+/** Centres `bounds` in a box of `size` and crops whichever dimension overflows. */
+export function getViewport({ west, south, east, north }: WorldBounds, size: Size): Viewport {
+  const topLeft = projectCoordinate({ latitude: north, longitude: west });
+  const bottomRight = projectCoordinate({ latitude: south, longitude: east });
+  const scale = Math.max(
+    size.width / (bottomRight.x - topLeft.x),
+    size.height / (bottomRight.y - topLeft.y),
+  );
+  const width = size.width / scale;
+  const height = size.height / scale;
+  return {
+    x: (topLeft.x + bottomRight.x - width) / 2,
+    y: (topLeft.y + bottomRight.y - height) / 2,
+    width,
+    height,
+    scale,
+  };
+}
+
+/** Returns the offset of `coordinate` from the top left of the box, in points. */
+export function getOffset(coordinate: LatLng, viewport: Viewport): { left: number; top: number } {
+  const { x, y } = projectCoordinate(coordinate);
+  return { left: (x - viewport.x) * viewport.scale, top: (y - viewport.y) * viewport.scale };
+}
+
+function getFillPath({ path, center, extent }: CountryOutline, scale: number): string {
+  const diameter = DOT_DIAMETER / scale;
+  if (extent >= diameter) return path;
+  const radius = diameter / 2;
+  // Clockwise like the country's rings; opposite windings would cancel where they overlap.
+  const halfCircle = `a${radius} ${radius} 0 1 1`;
+  return `${path}M${center.join(" ")}m${-radius} 0${halfCircle} ${diameter} 0${halfCircle} ${-diameter} 0z`;
+}
+
+/** Joins the countries of each opacity into one SVG path. Unknown codes are skipped. */
+export function buildFillPaths(
+  opacityByCountry: ReadonlyMap<string, number>,
+  scale: number,
+): Map<number, string> {
+  const pathByOpacity = new Map<number, string>();
+  for (const [countryCode, opacity] of opacityByCountry) {
+    const country = COUNTRIES[countryCode];
+    if (!country) continue;
+    pathByOpacity.set(opacity, (pathByOpacity.get(opacity) ?? "") + getFillPath(country, scale));
+  }
+  return pathByOpacity;
+}
