@@ -1,0 +1,1 @@
+"""Reverse geocoding from bundled data. docs/geodata.md describes the method."""
