@@ -28,10 +28,13 @@ module.exports = defineConfig([
     "**/ios",
     "**/android",
     "server",
+    "scripts/geodata/node_modules",
     "src/api/schema.d.ts",
     "src/db/migrations",
   ]),
   expoConfig,
+  // Its packages are installed only by `npm run build:geodata`.
+  { files: ["scripts/geodata/**"], rules: { "import/no-unresolved": "off" } },
   {
     files: ["*.js", "dev/*.js", "test/**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },

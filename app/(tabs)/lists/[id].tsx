@@ -1,0 +1,1 @@
+export { ListPlacesScreen as default } from "@/screens/ListPlaces/ListPlacesScreen";

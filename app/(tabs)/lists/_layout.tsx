@@ -1,0 +1,3 @@
+export { TabStackLayout as default } from "@/screens/Root/TabStackLayout";
+
+export const unstable_settings = { anchor: "index" };

@@ -1,0 +1,1 @@
+export { CountryPlacesScreen as default } from "@/screens/CountryPlaces/CountryPlacesScreen";

@@ -1,0 +1,3 @@
+import type { SignInBrowser } from "@/services/SignInBrowser";
+
+export const browserSignInBrowser: SignInBrowser = {};

@@ -1,0 +1,3 @@
+import type { StreetView } from "@/services/StreetView";
+
+export const browserStreetView: StreetView = {};

@@ -1,0 +1,3 @@
+import type { DevCommands } from "./DevCommand";
+
+export const BILLING_COMMANDS: DevCommands = {};

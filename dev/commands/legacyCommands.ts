@@ -1,0 +1,3 @@
+import type { DevCommands } from "./DevCommand";
+
+export const LEGACY_COMMANDS: DevCommands = {};

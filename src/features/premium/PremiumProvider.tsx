@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import { useMemo, type PropsWithChildren, type ReactElement } from "react";
+
+import type { Stores } from "@/state/createRuntime";
+import { useRuntime } from "@/state/useRuntime";
+
+import { getRemainingAllowance } from "./freeLimits";
+import { PremiumGateContext, type PaywallReason, type PremiumGate } from "./usePremiumGate";
+
+export function PremiumProvider({ children }: PropsWithChildren): ReactElement {
+  const { stores } = useRuntime();
+  const gate = useMemo(() => createPremiumGate(stores), [stores]);
+  return <PremiumGateContext value={gate}>{children}</PremiumGateContext>;
+}
+
+function createPremiumGate(stores: Stores): PremiumGate {
+  let resumeBlockedAction: (() => void) | null = null;
+
+  async function ensurePremium(reason: PaywallReason): Promise<boolean> {
+    if (stores.settings.getState().premiumActive) return true;
+    if (resumeBlockedAction) return false;
+    await new Promise<void>((resolve) => {
+      resumeBlockedAction = resolve;
+      router.push({ pathname: "/paywall", params: { reason } });
+    });
+    return stores.settings.getState().premiumActive;
+  }
+
+  return {
+    ensurePremium,
+    async ensureAllowance(resource, additionCount = 1) {
+      return getRemainingAllowance(stores, resource) >= additionCount || ensurePremium(resource);
+    },
+    notifyPaywallClosed() {
+      resumeBlockedAction?.();
+      resumeBlockedAction = null;
+    },
+  };
+}

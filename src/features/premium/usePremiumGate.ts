@@ -1,0 +1,21 @@
+import { createContext, use } from "react";
+
+import type { LimitedResource } from "./freeLimits";
+
+export type PaywallReason = LimitedResource | "export" | "backup" | "mapStyle" | "upgrade";
+
+/** Both checks open the Paywall when needed, and resolve to true when the action may proceed. */
+export interface PremiumGate {
+  ensurePremium(reason: PaywallReason): Promise<boolean>;
+  ensureAllowance(resource: LimitedResource, additionCount?: number): Promise<boolean>;
+  /** The Paywall calls this when it unmounts, which resumes the blocked action. */
+  notifyPaywallClosed(): void;
+}
+
+export const PremiumGateContext = createContext<PremiumGate | null>(null);
+
+export function usePremiumGate(): PremiumGate {
+  const gate = use(PremiumGateContext);
+  if (!gate) throw new Error("usePremiumGate must be called below PremiumProvider");
+  return gate;
+}

@@ -1,0 +1,17 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  clear: "Clear",
+  close: "Close",
+  dismiss: "Dismiss",
+  done: "Done",
+  loading: "Loading",
+  more: "More",
+  retry: "Retry",
+  today: "Today",
+  undo: "Undo",
+  untitledPlace: "Untitled place",
+  placeCount: { one: "1 place", other: "%{count} places" },
+  countryCount: { one: "1 country", other: "%{count} countries" },
+  cityCount: { one: "1 city", other: "%{count} cities" },
+};

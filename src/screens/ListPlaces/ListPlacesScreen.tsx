@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function ListPlacesScreen(): ReactNode {
+  return null;
+}

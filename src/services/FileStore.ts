@@ -1,0 +1,15 @@
+/** The app's own files. Every path is relative to the document directory. */
+export interface FileStore {
+  /** Returns a URI that an image component can load. */
+  getUri(path: string): string;
+  exists(path: string): boolean;
+  readBytes(path: string): Promise<Uint8Array>;
+  /** Creates missing directories and replaces an existing file, as do `copyFromUri` and `move`. */
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  copyFromUri(sourceUri: string, path: string): Promise<void>;
+  move(sourcePath: string, path: string): Promise<void>;
+  /** Does nothing when the file is absent. */
+  remove(path: string): void;
+  /** Returns the paths of the files directly in `directory`. */
+  listFiles(directory: string): string[];
+}

@@ -1,0 +1,3 @@
+import type { DatePickerComponent } from "@/services/DatePicker";
+
+export const DeviceDatePicker: DatePickerComponent = () => null;

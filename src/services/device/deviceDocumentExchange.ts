@@ -1,0 +1,3 @@
+import type { DocumentExchange } from "@/services/DocumentExchange";
+
+export const deviceDocumentExchange: DocumentExchange = {};

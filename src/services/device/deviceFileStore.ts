@@ -1,0 +1,36 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+import type { FileStore } from "../FileStore";
+
+function resolveFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function prepareDestination(path: string): File {
+  const file = resolveFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const deviceFileStore: FileStore = {
+  getUri: (path) => resolveFile(path).uri,
+  exists: (path) => resolveFile(path).exists,
+  readBytes: (path) => resolveFile(path).bytes(),
+  writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
+  copyFromUri: async (sourceUri, path) =>
+    new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+  move: async (sourcePath, path) =>
+    resolveFile(sourcePath).move(prepareDestination(path), { overwrite: true }),
+  remove(path) {
+    const file = resolveFile(path);
+    if (file.exists) file.delete();
+  },
+  listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map((file) => `${directoryPath}/${file.name}`);
+  },
+};

@@ -1,0 +1,3 @@
+import type { PhotoLibrary } from "@/services/PhotoLibrary";
+
+export const devicePhotoLibrary: PhotoLibrary = {};

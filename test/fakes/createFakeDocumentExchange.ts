@@ -1,0 +1,5 @@
+import type { DocumentExchange } from "@/services/DocumentExchange";
+
+export function createFakeDocumentExchange(): DocumentExchange {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StreetView } from "@/services/StreetView";
+
+export function createFakeStreetView(): StreetView {
+  return {};
+}

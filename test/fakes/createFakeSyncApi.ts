@@ -1,0 +1,5 @@
+import type { SyncApi } from "@/api/createSyncApi";
+
+export function createFakeSyncApi(_network: unknown): SyncApi {
+  return {};
+}

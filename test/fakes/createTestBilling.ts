@@ -1,0 +1,5 @@
+import type { Billing } from "@/services/Billing";
+
+export function createTestBilling(): Billing {
+  return {};
+}
