@@ -65,7 +65,11 @@ export function createAppConfig(readSetting: ReadSetting): ExpoConfig {
       ],
       [
         "expo-image-picker",
-        { photosPermission: PHOTO_USAGE_TEXT, cameraPermission: false, microphonePermission: false },
+        {
+          photosPermission: PHOTO_USAGE_TEXT,
+          cameraPermission: false,
+          microphonePermission: false,
+        },
       ],
     ],
     extra: {
@@ -81,7 +85,8 @@ export function createAppConfig(readSetting: ReadSetting): ExpoConfig {
 
 function readRequiredSetting(name: string): string {
   const value = process.env[name];
-  if (!value) throw new Error(`${name} is not set. A release build needs it; see docs/phone-builds.md.`);
+  if (!value)
+    throw new Error(`${name} is not set. A release build needs it; see docs/phone-builds.md.`);
   return value;
 }
 

@@ -21,7 +21,10 @@ module.exports = {
   testEnvironment: "@shopify/react-native-skia/jestEnv.js",
   resolver: "react-native-worklets/jest/resolver.js",
   roots: ["app", "src", "dev", "test"],
-  setupFiles: ["react-native-gesture-handler/jestSetup.js", "@shopify/react-native-skia/jestSetup.js"],
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup.js",
+    "@shopify/react-native-skia/jestSetup.js",
+  ],
   setupFilesAfterEnv: ["./test/setup.ts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },

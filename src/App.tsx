@@ -9,7 +9,10 @@ import type { Services } from "./services/Services";
 void SplashScreen.preventAutoHideAsync();
 
 /** `children` render beside the routes, with access to the runtime. */
-export function App({ services, children }: PropsWithChildren<{ services: Services }>): ReactElement {
+export function App({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
   return (
     <StartupGate services={services}>
       <ExpoRoot context={routeContext} />

@@ -25,7 +25,11 @@ export function buildPlaceFields(overrides: Partial<NewPlace> = {}): NewPlace {
 }
 
 /** Creates `count` places titled "Place 1" and so on. */
-export function createPlaces(journal: Journal, count: number, overrides: Partial<NewPlace> = {}): Place[] {
+export function createPlaces(
+  journal: Journal,
+  count: number,
+  overrides: Partial<NewPlace> = {},
+): Place[] {
   return journal.transact(() =>
     Array.from({ length: count }, (_, index) =>
       journal.places.create(buildPlaceFields({ title: `Place ${index + 1}`, ...overrides })),

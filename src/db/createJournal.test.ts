@@ -7,7 +7,10 @@ let journal;
 let clock;
 
 beforeEach(async () => {
-  ({ journal, services: { clock } } = await createTestRuntime());
+  ({
+    journal,
+    services: { clock },
+  } = await createTestRuntime());
 });
 
 const readSyncRecords = () => journal.database.select().from(syncRecordsTable).all();

@@ -5,7 +5,13 @@ import { isLivePlace } from "./placeColumns";
 import type { Pin } from "./records";
 import { placesTable } from "./schema";
 
-type PinRow = [id: string, latitude: number, longitude: number, countryCode: string | null, listIdsJson: string];
+type PinRow = [
+  id: string,
+  latitude: number,
+  longitude: number,
+  countryCode: string | null,
+  listIdsJson: string,
+];
 
 /** Reads the map's projection of every live place. It runs at launch, so it skips Drizzle's row mapping. */
 export function readPins(database: Database): Pin[] {

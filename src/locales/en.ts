@@ -15,4 +15,21 @@ import { stats } from "./en/stats";
 import { support } from "./en/support";
 import { sync } from "./en/sync";
 
-export const en = { backup, common, dataExport, legal, lists, map, migration, paywall, photos, placeDetail, placeSheet, settings, shell, stats, support, sync };
+export const en = {
+  backup,
+  common,
+  dataExport,
+  legal,
+  lists,
+  map,
+  migration,
+  paywall,
+  photos,
+  placeDetail,
+  placeSheet,
+  settings,
+  shell,
+  stats,
+  support,
+  sync,
+};

@@ -23,7 +23,8 @@ export function createMemoryFileStore(): MemoryFileStore {
     exists: (path) => files.has(path),
     readBytes: async (path) => getBytes(files, path),
     writeBytes: async (path, bytes) => void files.set(path, bytes),
-    copyFromUri: async (sourceUri, path) => void files.set(path, getBytes(externalFiles, sourceUri)),
+    copyFromUri: async (sourceUri, path) =>
+      void files.set(path, getBytes(externalFiles, sourceUri)),
     async move(sourcePath, path) {
       files.set(path, getBytes(files, sourcePath));
       files.delete(sourcePath);

@@ -2,7 +2,8 @@ export const shell = {
   tabs: { map: "Map", lists: "Lists", stats: "Stats", settings: "Settings" },
   startupFailure: {
     title: "Your journal didn’t open",
-    message: "Nothing has been changed or deleted. If your phone is short of space, free some, then try again.",
+    message:
+      "Nothing has been changed or deleted. If your phone is short of space, free some, then try again.",
   },
   crash: {
     title: "Something went wrong",
