@@ -14,7 +14,7 @@ class HealthResponse(ApiModel):
     status: Literal["ok"] = "ok"
 
 
-@blueprint.get("/health", responses={200: HealthResponse})
+@blueprint.get("/health", operation_id="getHealth", responses={200: HealthResponse})
 def get_health() -> dict[str, Any]:
     """Report whether the server can reach its database."""
     db.session.execute(select(1))

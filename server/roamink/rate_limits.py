@@ -1,10 +1,15 @@
-from flask import Flask
+from flask import Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
 from roamink.settings import Settings
 
 limiter = Limiter(get_remote_address)
+
+
+@limiter.request_filter
+def is_preflight_request() -> bool:
+    return request.method == "OPTIONS"
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

@@ -52,7 +52,7 @@ class Settings(BaseSettings):
     auth_rate_limit: RateLimit = "60/minute"
     geo_rate_limit: RateLimit = "12000/minute"
     media_rate_limit: RateLimit = "6000/minute"
-    support_rate_limit: RateLimit = "5/hour"
+    support_rate_limit: RateLimit = "10/hour"
     sync_rate_limit: RateLimit = "1200/minute"
 
 

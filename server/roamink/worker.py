@@ -1,0 +1,5 @@
+"""Entry point of `celery --app roamink.worker`."""
+
+from roamink.app import create_app
+
+celery = create_app().extensions["celery"]
