@@ -3,11 +3,12 @@
 import logging
 import re
 
-wsgi_app = "roamink.app:create_app()"
+wsgi_app = "roamink.wsgi:app"
 # A sync or gthread worker stalls once open sockets outnumber its threads.
 worker_class = "gevent"
 keepalive = 75
 graceful_timeout = 10
+control_socket_disable = True
 accesslog = "-"
 # No address and no query string, which holds coordinates and sign-in codes.
 access_log_format = "%(t)s %(m)s %(U)s %(s)s %(B)s %(M)sms"

@@ -8,6 +8,7 @@ from roamink.auth.installs import init_login
 from roamink.auth.issuer import init_issuer
 from roamink.database import init_database
 from roamink.errors import ErrorResponse, handle_validation_error, register_error_handlers
+from roamink.geo import routes as geo_routes
 from roamink.jobs import init_jobs
 from roamink.json_provider import JsonProvider
 from roamink.media import routes as media_routes
@@ -50,6 +51,6 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
     )
 
-    for module in (health, auth_routes, sync_routes, media_routes, support_routes):
+    for module in (health, geo_routes, auth_routes, sync_routes, media_routes, support_routes):
         app.register_api(module.blueprint)
     return app
