@@ -1,0 +1,95 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Info from "lucide-react-native/icons/info";
+import type { ReactElement } from "react";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+
+import { createStyles } from "@/theme/createStyles";
+import { MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+import { Pressable } from "./Pressable";
+import { Text } from "./Text";
+import { type Tone, TONES } from "./tones";
+import { useAnnouncement } from "./useAnnouncement";
+
+type BannerProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+  /** A centred pill with a shadow, for use over the map. */
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Banner({
+  message,
+  title,
+  tone = "info",
+  icon: Icon = tone === "danger" || tone === "warning" ? CircleAlert : Info,
+  action,
+  isFloating = false,
+  style,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { background, foreground } = TONES[tone];
+  useAnnouncement(title ? `${title}. ${message}` : message);
+
+  return (
+    <View
+      role={tone === "danger" ? "alert" : "status"}
+      style={[
+        styles.banner,
+        isFloating && styles.floating,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      <Icon size={18} color={colors[foreground]} />
+      <View style={[styles.texts, isFloating && styles.floatingTexts]}>
+        {!!title && (
+          <Text variant="label" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" weight={title ? "regular" : "medium"} color={foreground}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Pressable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="label" weight="bold" color={foreground} align="right">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing, radii, shadows }) => ({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+  },
+  floating: {
+    alignSelf: "center",
+    maxWidth: "100%",
+    borderRadius: radii.sheet,
+    boxShadow: shadows.floating,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: spacing.md },
+  floatingTexts: { paddingVertical: spacing.sm },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "35%",
+    justifyContent: "center",
+  },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "@/theme/createStyles";
+import { SPACING } from "@/theme/tokens";
+
+type FooterProps = {
+  children: ReactNode;
+  bottomInset: number;
+  onHeightChange: (height: number) => void;
+};
+
+/** The pinned actions at the bottom of a Screen or a Sheet. */
+export function Footer({ children, bottomInset, onHeightChange }: FooterProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.screen,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,148 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactElement, type ReactNode, useState } from "react";
+import {
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+import { BodyLayout } from "./BodyLayout";
+import { Footer } from "./Footer";
+import { Header } from "./Header";
+import { SHEET_HANDLE_HEIGHT, SheetFrame } from "./SheetFrame";
+
+type SheetProps = {
+  title: string;
+  /**
+   * Called for a swipe, the close button, the backdrop and Android's back button. Leave the route
+   * to accept; return `false` to refuse, and a swiped sheet springs back.
+   */
+  onRequestClose: () => boolean | void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /**
+   * Fixes the top edge this far below the top of the window. Such a sheet is dragged by its header
+   * only, so a map inside it gets its own gestures. Without it the sheet fits its content.
+   */
+  topOffset?: number;
+  isBackdropDimmed?: boolean;
+  /** Pass `false` while a finger is on a map inside the sheet. */
+  isScrollEnabled?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+};
+
+type SheetLayoutProps = Omit<SheetProps, "topOffset" | "isBackdropDimmed"> & { maxHeight: number };
+
+const HEADER_HEIGHT = 52;
+
+/** The whole content of a `transparentModal` route. */
+export function Sheet({ topOffset, isBackdropDimmed = true, ...props }: SheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight = windowHeight - Math.max(topOffset ?? 0, insets.top + SPACING.sm);
+  const Layout = topOffset === undefined ? FittedSheet : FixedSheet;
+
+  // A native modal on Android is outside the app's root view, so gestures need their own.
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="sheet-backdrop"
+        onPress={() => props.onRequestClose()}
+        style={[StyleSheet.absoluteFill, isBackdropDimmed && { backgroundColor: colors.scrim }]}
+      />
+      <Layout {...props} maxHeight={maxHeight} />
+    </GestureHandlerRootView>
+  );
+}
+
+function FixedSheet({
+  title,
+  onRequestClose,
+  maxHeight,
+  ...bodyProps
+}: SheetLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <SheetFrame height={maxHeight} isContentPanningEnabled={false} onRequestClose={onRequestClose}>
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onRequestClose}
+        style={styles.fill}
+      >
+        <Header title={title} onClose={onRequestClose} />
+        <BodyLayout {...bodyProps} bottomInset={insets.bottom} />
+      </View>
+    </SheetFrame>
+  );
+}
+
+/** Rises as a whole with the keyboard, and scrolls when the space above the keyboard is too small. */
+function FittedSheet({
+  title,
+  onRequestClose,
+  children,
+  footer,
+  isScrollEnabled,
+  contentStyle,
+  maxHeight,
+}: SheetLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const fittedHeight =
+    SHEET_HANDLE_HEIGHT + HEADER_HEIGHT + contentHeight + (footer ? footerHeight : 0);
+  const height = Math.min(fittedHeight, maxHeight - Math.max(0, keyboardHeight - insets.bottom));
+  const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom);
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.passThrough}>
+      <SheetFrame height={height} isContentPanningEnabled onRequestClose={onRequestClose}>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onRequestClose}
+          style={styles.fill}
+        >
+          <Header title={title} onClose={onRequestClose} />
+          <BottomSheetScrollView
+            scrollEnabled={isScrollEnabled}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View
+              onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+              style={[styles.content, { paddingBottom }, contentStyle]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          {!!footer && (
+            <Footer bottomInset={insets.bottom} onHeightChange={setFooterHeight}>
+              {footer}
+            </Footer>
+          )}
+        </View>
+      </SheetFrame>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  passThrough: { flex: 1, pointerEvents: "box-none" },
+  content: { paddingHorizontal: SPACING.screen },
+});
