@@ -1,4 +1,5 @@
 import { backup } from "./en/backup";
+import { colors } from "./en/colors";
 import { common } from "./en/common";
 import { dataExport } from "./en/dataExport";
 import { legal } from "./en/legal";
@@ -17,6 +18,7 @@ import { sync } from "./en/sync";
 
 export const en = {
   backup,
+  colors,
   common,
   dataExport,
   legal,
