@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
+    { name: "benchmarks", testDir: "e2e/benchmarks", timeout: 1_800_000 },
     { name: "screenshots", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2 } },
   ],
   webServer: [

@@ -1,5 +1,37 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 
-export function RootLayout(): ReactNode {
-  return null;
+import { SnackbarProvider } from "@/components/SnackbarProvider";
+import { GeocodingProvider } from "@/features/geocoding/GeocodingProvider";
+import { PhotosProvider } from "@/features/photos/PhotosProvider";
+import { PremiumProvider } from "@/features/premium/PremiumProvider";
+import { SyncProvider } from "@/features/sync/SyncProvider";
+
+import { MigrationGate } from "../Migration/MigrationGate";
+import { AppearanceProvider } from "./AppearanceProvider";
+import { RootStack } from "./RootStack";
+
+export function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppearanceProvider>
+          <SnackbarProvider>
+            <MigrationGate>
+              <PremiumProvider>
+                <PhotosProvider>
+                  <GeocodingProvider>
+                    <SyncProvider>
+                      <RootStack />
+                    </SyncProvider>
+                  </GeocodingProvider>
+                </PhotosProvider>
+              </PremiumProvider>
+            </MigrationGate>
+          </SnackbarProvider>
+        </AppearanceProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
 }

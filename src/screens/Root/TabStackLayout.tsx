@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
 
-export function TabStackLayout(): ReactNode {
-  return null;
+export function TabStackLayout(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -1,5 +1,14 @@
-import type { ReactNode } from "react";
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
 
-export function TabsLayout(): ReactNode {
-  return null;
+import { TabBar, TABS } from "./TabBar";
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
 }

@@ -1,0 +1,36 @@
+import { Stack, type NativeStackNavigationOptions } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useTheme } from "@/theme/useTheme";
+
+// The Sheet component draws its own backdrop and animation over the screen below.
+const SHEET: NativeStackNavigationOptions = {
+  presentation: "transparentModal",
+  animation: "none",
+  contentStyle: { backgroundColor: "transparent" },
+};
+const FULL_SCREEN: NativeStackNavigationOptions = {
+  presentation: "fullScreenModal",
+  animation: "slide_from_bottom",
+};
+
+export function RootStack(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="place/new" options={SHEET} />
+      <Stack.Screen name="place/[id]/edit" options={SHEET} />
+      <Stack.Screen name="list-editor" options={SHEET} />
+      <Stack.Screen name="place/[id]/move" options={FULL_SCREEN} />
+      <Stack.Screen name="place/[id]/photo" options={{ ...FULL_SCREEN, animation: "fade" }} />
+      <Stack.Screen name="import" options={FULL_SCREEN} />
+      <Stack.Screen name="paywall" options={FULL_SCREEN} />
+      {/* These open from the Paywall too, where iOS can show only another modal. */}
+      <Stack.Screen name="terms" options={FULL_SCREEN} />
+      <Stack.Screen name="privacy" options={FULL_SCREEN} />
+    </Stack>
+  );
+}

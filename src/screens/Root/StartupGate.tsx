@@ -1,0 +1,31 @@
+import { loadAsync as loadFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+
+import type { Services } from "@/services/Services";
+import { createRuntime, type Runtime } from "@/state/createRuntime";
+import { RuntimeContext } from "@/state/useRuntime";
+import { FONT_SOURCES } from "@/theme/fonts";
+
+import { FailureScreen } from "./FailureScreen";
+
+/** Keeps the splash screen up until the journal is open, and offers Retry when it fails to open. */
+export function StartupGate({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactNode {
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    Promise.all([createRuntime(services), loadFonts(FONT_SOURCES)])
+      .then(([startedRuntime]) => setRuntime(startedRuntime))
+      .catch(() => setHasFailed(true))
+      .finally(SplashScreen.hide);
+  }, [services, attemptCount]);
+
+  if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+  if (!hasFailed) return null;
+  return <FailureScreen kind="startupFailure" onRetry={() => setAttemptCount(attemptCount + 1)} />;
+}
