@@ -1,0 +1,51 @@
+import { execFileSync, spawn } from "node:child_process";
+import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { findPython, SERVER_DIRECTORY } from "./python";
+
+const STARTUP_TIMEOUT_MS = 120_000;
+const POLL_INTERVAL_MS = 100;
+
+interface ApiOptions {
+  url: string;
+  settings: Record<string, string>;
+  gunicornArguments: string[];
+}
+
+async function isHealthy(url: string): Promise<boolean> {
+  const response = await fetch(`${url}/health`).catch(() => null);
+  return response?.ok ?? false;
+}
+
+/** Migrates the database, starts gunicorn and returns the function that stops it. */
+export async function startApi({
+  url,
+  settings,
+  gunicornArguments,
+}: ApiOptions): Promise<() => Promise<void>> {
+  const python = findPython();
+  const options = { cwd: SERVER_DIRECTORY, env: { ...process.env, ...settings } };
+  execFileSync(python, ["-m", "flask", "--app", "roamink.app", "db", "upgrade"], options);
+
+  const bindArguments = ["--bind", new URL(url).host, "--log-level", "warning"];
+  const gunicorn = spawn(python, ["-m", "gunicorn", ...bindArguments, ...gunicornArguments], {
+    ...options,
+    stdio: ["ignore", "inherit", "inherit"],
+  });
+  const exit = once(gunicorn, "exit");
+  const stop = async (): Promise<void> => {
+    gunicorn.kill("SIGTERM");
+    await exit;
+  };
+
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (!(await isHealthy(url))) {
+    if (gunicorn.exitCode !== null || Date.now() > deadline) {
+      await stop();
+      throw new Error(`The API did not start at ${url}.`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+  return stop;
+}
