@@ -1,9 +1,9 @@
-import { execFileSync } from "node:child_process";
 import path from "node:path";
 
 import { chromium } from "@playwright/test";
 
 import { LOGO_BACKGROUND_COLOR, LOGO_MARK, LOGO_SVG } from "../src/components/logoArtwork";
+import { findChromium } from "./findChromium";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../assets/images");
 
@@ -28,8 +28,7 @@ const ICONS = [
 ];
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { fileName, size, svg } of ICONS) {

@@ -1,3 +1,5 @@
-import type { Billing } from "@/services/Billing";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 
-export const devBilling: Billing = {};
+import { createFakeBilling } from "./createFakeBilling";
+
+export const devBilling = createFakeBilling(AsyncStorage);

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { countCodePoints } from "@/lib/text";
 import { createStyles } from "@/theme/createStyles";
 
 import { Field, type FieldProps } from "./Field";
@@ -26,7 +27,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = Array.from(inputProps.value ?? "").length;
+  const characterCount = countCodePoints(inputProps.value ?? "");
   const counter = characterLimit !== undefined &&
     characterCount >= characterLimit * COUNTER_THRESHOLD && (
       <Text

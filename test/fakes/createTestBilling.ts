@@ -1,5 +1,6 @@
-import type { Billing } from "@/services/Billing";
+import { createFakeBilling, type FakeBilling } from "../../dev/billing/createFakeBilling";
+import { createMemoryStorage } from "./createMemoryStorage";
 
-export function createTestBilling(): Billing {
-  return {};
+export function createTestBilling(): FakeBilling {
+  return createFakeBilling(createMemoryStorage());
 }

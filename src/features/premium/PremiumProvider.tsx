@@ -1,15 +1,23 @@
 import { router } from "expo-router";
-import { useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
 
 import type { Stores } from "@/state/createRuntime";
 import { useRuntime } from "@/state/useRuntime";
 
 import { getRemainingAllowance } from "./freeLimits";
+import { refreshPremiumStatus } from "./premiumStatus";
 import { PremiumGateContext, type PaywallReason, type PremiumGate } from "./usePremiumGate";
 
 export function PremiumProvider({ children }: PropsWithChildren): ReactElement {
-  const { stores } = useRuntime();
-  const gate = useMemo(() => createPremiumGate(stores), [stores]);
+  const runtime = useRuntime();
+  const gate = useMemo(() => createPremiumGate(runtime.stores), [runtime]);
+
+  useEffect(() => {
+    const refreshStatus = () => void refreshPremiumStatus(runtime);
+    refreshStatus();
+    return runtime.services.lifecycle.subscribeToForeground(refreshStatus);
+  }, [runtime]);
+
   return <PremiumGateContext value={gate}>{children}</PremiumGateContext>;
 }
 
