@@ -1,0 +1,95 @@
+import * as Leaflet from "leaflet";
+import { createContext, use } from "react";
+import type { Camera, EdgePadding } from "react-native-maps";
+
+import { getZoomForWorldSize } from "@/features/map/mercator";
+import type { MapHandle } from "@/services/MapComponents";
+
+import { createPainter, type Painter } from "./createPainter";
+import { toCoordinate, toNearestLatLng } from "./mapEvents";
+
+export interface BrowserMap {
+  map: Leaflet.Map;
+  painter: Painter;
+  handle: MapHandle;
+  setPadding(padding: EdgePadding | undefined): void;
+}
+
+export const BrowserMapContext = createContext<BrowserMap | null>(null);
+
+export function useBrowserMap(): BrowserMap {
+  const browserMap = use(BrowserMapContext);
+  if (!browserMap) throw new Error("Markers and polygons must be rendered inside a MapView");
+  return browserMap;
+}
+
+const MAX_ZOOM = 19;
+const DEFAULT_ANIMATION_MS = 500;
+// Leaflet has no bounds for latitude alone, so the longitude allows 100 turns each way.
+const MAX_BOUNDS = Leaflet.latLngBounds([-85.05, -36_000], [85.05, 36_000]);
+
+/** Creates a Leaflet map with the camera of Google's, which lives until `signal` aborts. */
+export function createBrowserMap(
+  container: HTMLElement,
+  canvas: HTMLCanvasElement,
+  signal: AbortSignal,
+): BrowserMap {
+  const map = Leaflet.map(container, {
+    center: [0, 0],
+    zoom: 2,
+    maxZoom: MAX_ZOOM,
+    maxBounds: MAX_BOUNDS,
+    maxBoundsViscosity: 1,
+    zoomSnap: 0,
+    zoomAnimation: false,
+    bounceAtZoomLimits: false,
+    attributionControl: false,
+    zoomControl: false,
+    keyboard: false,
+    tapHold: false,
+    trackResize: false,
+  });
+  /** From the centre of the container to that of the padded area, where the camera points. */
+  let targetOffset = Leaflet.point(0, 0);
+
+  function getCamera(): Camera & { zoom: number } {
+    const target = map.unproject(map.project(map.getCenter()).add(targetOffset));
+    return { center: toCoordinate(target), zoom: map.getZoom(), heading: 0, pitch: 0 };
+  }
+
+  function resolveView(change: Partial<Camera>): [center: Leaflet.LatLng, zoom: number] {
+    const camera = { ...getCamera(), ...change };
+    const zoom = Math.min(Math.max(camera.zoom, map.getMinZoom()), MAX_ZOOM);
+    const target = map.project(toNearestLatLng(map, camera.center), zoom);
+    return [map.unproject(target.subtract(targetOffset), zoom), zoom];
+  }
+
+  function fitContainer(): void {
+    // A hidden tab reports zero, which would shift the centre.
+    if (container.clientHeight === 0) return;
+    map.invalidateSize();
+    map.setMinZoom(Math.max(0, getZoomForWorldSize(container.clientHeight)));
+  }
+
+  fitContainer();
+  const observer = new ResizeObserver(fitContainer);
+  observer.observe(container);
+  signal.addEventListener("abort", () => {
+    observer.disconnect();
+    map.remove();
+  });
+
+  return {
+    map,
+    painter: createPainter(map, canvas, signal),
+    handle: {
+      getCamera: async () => getCamera(),
+      setCamera: (change) => map.setView(...resolveView(change), { animate: false }),
+      animateCamera: (change, { duration = DEFAULT_ANIMATION_MS } = {}) =>
+        map.flyTo(...resolveView(change), { duration: duration / 1000 }),
+    },
+    setPadding({ top, right, bottom, left } = { top: 0, right: 0, bottom: 0, left: 0 }) {
+      targetOffset = Leaflet.point((left - right) / 2, (top - bottom) / 2);
+    },
+  };
+}
