@@ -18,7 +18,10 @@ function getAreaKm2(area: Area): number {
   return geoArea({ type: "MultiPolygon", coordinates }) * EARTH_RADIUS_KM ** 2;
 }
 
-function clipToLand(countries: CountryCollection, land: LandCollection): Promise<CountryCollection> {
+function clipToLand(
+  countries: CountryCollection,
+  land: LandCollection,
+): Promise<CountryCollection> {
   return runMapshaper(
     { countries, land },
     ["-target countries", "-clip land", `-clip bbox=${MERCATOR_BOUNDS}`],
@@ -30,7 +33,9 @@ function filterCountries(
   countries: CountryCollection,
   isIncluded: (countryCode: string) => boolean,
 ): CountryCollection {
-  const features = countries.features.filter(({ properties }) => isIncluded(properties.countryCode));
+  const features = countries.features.filter(({ properties }) =>
+    isIncluded(properties.countryCode),
+  );
   return { ...countries, features };
 }
 

@@ -40,7 +40,11 @@ export function readLand(packagePath: string): Promise<LandCollection> {
 
 /** Coarse outlines that keep every island, for the server's distance-to-land test. */
 export async function simplifyLand(land: LandCollection): Promise<LandCollection> {
-  const simplified = await runMapshaper({ land }, ["-simplify dp interval=5km keep-shapes"], 0.0001);
+  const simplified = await runMapshaper(
+    { land },
+    ["-simplify dp interval=5km keep-shapes"],
+    0.0001,
+  );
   // A few source rings have no area, and mapshaper writes a null geometry for them.
   return { ...simplified, features: simplified.features.filter(({ geometry }) => geometry) };
 }

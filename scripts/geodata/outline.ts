@@ -31,7 +31,9 @@ function formatRing(ring: Position[]): string {
 function measureMainland(polygons: Position[][][]): Omit<CountryOutline, "path"> {
   const mainland = polygons
     .map((coordinates) => ({ type: "Polygon" as const, coordinates }))
-    .reduce((largest, polygon) => (planar.area(polygon) > planar.area(largest) ? polygon : largest));
+    .reduce((largest, polygon) =>
+      planar.area(polygon) > planar.area(largest) ? polygon : largest,
+    );
   return {
     center: planar.centroid(mainland).map(Math.round),
     extent: Math.round(Math.sqrt(planar.area(mainland))),

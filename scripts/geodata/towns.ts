@@ -60,7 +60,8 @@ function matchCurrentTowns(towns: Town[]): Map<Town, CurrentTown> {
   const matches = new Map<Town, CurrentTown>();
   for (const [position, [town, ...otherTowns]] of Object.entries(townsByPosition)) {
     const [current, ...otherCurrent] = currentByPosition[position] ?? [];
-    if (town && current && otherTowns.length + otherCurrent.length === 0) matches.set(town, current);
+    if (town && current && otherTowns.length + otherCurrent.length === 0)
+      matches.set(town, current);
   }
   return matches;
 }

@@ -51,7 +51,9 @@ export function WorldMap({
 }: WorldMapProps): ReactElement {
   const [size, setSize] = useState<Size>();
   const viewport = getViewport(bounds, size ?? SIZE_BEFORE_LAYOUT);
-  const fillPaths = fillOpacityByCountry ? buildFillPaths(fillOpacityByCountry, viewport.scale) : [];
+  const fillPaths = fillOpacityByCountry
+    ? buildFillPaths(fillOpacityByCountry, viewport.scale)
+    : [];
 
   function measureBox({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden box reports zero, which has no viewport.
