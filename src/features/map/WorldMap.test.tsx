@@ -11,7 +11,7 @@ describe("WorldMap", () => {
     const opacities = new Map([
       ["FR", 0.8],
       ["NO", 0.2],
-      ["JP", 0.2],
+      ["BR", 0.2],
     ]);
 
     render(<WorldMap {...COLORS} fillOpacityByCountry={opacities} />);

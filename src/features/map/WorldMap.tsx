@@ -10,6 +10,7 @@ import type { LatLng } from "react-native-maps";
 import Svg, { Path } from "react-native-svg";
 
 import {
+  buildDotPath,
   buildFillPaths,
   getOffset,
   getViewport,
@@ -45,15 +46,13 @@ export function WorldMap({
   landColor,
   borderColor,
   fillColor,
-  fillOpacityByCountry,
+  fillOpacityByCountry = new Map(),
   markers = [],
   style,
 }: WorldMapProps): ReactElement {
   const [size, setSize] = useState<Size>();
   const viewport = getViewport(bounds, size ?? SIZE_BEFORE_LAYOUT);
-  const fillPaths = fillOpacityByCountry
-    ? buildFillPaths(fillOpacityByCountry, viewport.scale)
-    : [];
+  const dotPath = buildDotPath(fillOpacityByCountry.keys(), viewport.scale);
 
   function measureBox({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden box reports zero, which has no viewport.
@@ -80,9 +79,10 @@ export function WorldMap({
           strokeWidth={BORDER_WIDTH / viewport.scale}
           strokeLinejoin="round"
         />
-        {Array.from(fillPaths, ([opacity, path]) => (
+        {Array.from(buildFillPaths(fillOpacityByCountry), ([opacity, path]) => (
           <Path key={opacity} d={path} fill={fillColor} fillOpacity={opacity} />
         ))}
+        {dotPath !== "" && <Path d={dotPath} fill={fillColor} />}
       </Svg>
       {size &&
         markers.map(({ id, coordinate, content }) => (

@@ -1,8 +1,7 @@
-import { buildFillPaths, getOffset, getViewport } from "./worldOutline";
+import { buildDotPath, buildFillPaths, getOffset, getViewport } from "./worldOutline";
 
 const BOUNDS = { west: -20, south: -20, east: 20, north: 20 };
 const WORLD_SCALE = 0.1;
-const ARC_COMMAND = "a";
 
 describe("getViewport", () => {
   it("fills a wide box from west to east", () => {
@@ -19,15 +18,17 @@ describe("getViewport", () => {
 });
 
 describe("buildFillPaths", () => {
-  it("marks a country too small to see with a dot", () => {
-    expect(buildFillPaths(new Map([["SG", 1]]), WORLD_SCALE).get(1)).toContain(ARC_COMMAND);
-  });
-
-  it("draws a large country without a dot", () => {
-    expect(buildFillPaths(new Map([["FR", 1]]), WORLD_SCALE).get(1)).not.toContain(ARC_COMMAND);
-  });
-
   it("skips an unknown country code", () => {
-    expect(buildFillPaths(new Map([["ZZ", 1]]), WORLD_SCALE).size).toBe(0);
+    expect(buildFillPaths(new Map([["ZZ", 1]])).size).toBe(0);
+  });
+});
+
+describe("buildDotPath", () => {
+  it("marks a country too small to see", () => {
+    expect(buildDotPath(["SG"], WORLD_SCALE)).not.toBe("");
+  });
+
+  it("leaves a large country unmarked", () => {
+    expect(buildDotPath(["FR"], WORLD_SCALE)).toBe("");
   });
 });

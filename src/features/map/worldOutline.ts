@@ -19,8 +19,8 @@ type CountryOutline = {
 
 const COUNTRIES: Record<string, CountryOutline> = outline.countries;
 
-/** A filled country narrower than this dot, in points, is marked with the dot. */
-const DOT_DIAMETER = 4;
+/** In points. A filled country that is narrower is marked with a dot. */
+const DOT_DIAMETER = 3.5;
 
 export const LAND_PATH = Object.values(COUNTRIES)
   .map(({ path }) => path)
@@ -60,25 +60,24 @@ export function getOffset(coordinate: LatLng, viewport: Viewport): { left: numbe
   return { left: (x - viewport.x) * viewport.scale, top: (y - viewport.y) * viewport.scale };
 }
 
-function getFillPath({ path, center, extent }: CountryOutline, scale: number): string {
-  const diameter = DOT_DIAMETER / scale;
-  if (extent >= diameter) return path;
-  const radius = diameter / 2;
-  // Clockwise like the country's rings; opposite windings would cancel where they overlap.
-  const halfCircle = `a${radius} ${radius} 0 1 1`;
-  return `${path}M${center.join(" ")}m${-radius} 0${halfCircle} ${diameter} 0${halfCircle} ${-diameter} 0z`;
-}
-
 /** Joins the countries of each opacity into one SVG path. Unknown codes are skipped. */
-export function buildFillPaths(
-  opacityByCountry: ReadonlyMap<string, number>,
-  scale: number,
-): Map<number, string> {
+export function buildFillPaths(opacityByCountry: ReadonlyMap<string, number>): Map<number, string> {
   const pathByOpacity = new Map<number, string>();
   for (const [countryCode, opacity] of opacityByCountry) {
-    const country = COUNTRIES[countryCode];
-    if (!country) continue;
-    pathByOpacity.set(opacity, (pathByOpacity.get(opacity) ?? "") + getFillPath(country, scale));
+    const path = COUNTRIES[countryCode]?.path;
+    if (path) pathByOpacity.set(opacity, (pathByOpacity.get(opacity) ?? "") + path);
   }
   return pathByOpacity;
+}
+
+/** Returns one SVG path with a dot for each country that is too small to see at `scale`. */
+export function buildDotPath(countryCodes: Iterable<string>, scale: number): string {
+  const diameter = DOT_DIAMETER / scale;
+  const radius = diameter / 2;
+  const arc = `a${radius} ${radius} 0 1 1`;
+  const circle = `m${-radius} 0${arc} ${diameter} 0${arc} ${-diameter} 0z`;
+  return Array.from(countryCodes, (countryCode) => {
+    const country = COUNTRIES[countryCode];
+    return country && country.extent < diameter ? `M${country.center.join(" ")}${circle}` : "";
+  }).join("");
 }
