@@ -26,7 +26,7 @@ export interface paths {
       cookie?: never;
     };
     /** Find the city and country of a coordinate. */
-    get: operations["geo_reverse_geocode_geo_reverse_get"];
+    get: operations["reverseGeocode"];
     put?: never;
     post?: never;
     delete?: never;
@@ -550,7 +550,7 @@ export interface operations {
       };
     };
   };
-  geo_reverse_geocode_geo_reverse_get: {
+  reverseGeocode: {
     parameters: {
       query: {
         /** @description Latitude in degrees */

@@ -12,7 +12,7 @@ blueprint = APIBlueprint("geo", __name__, abp_responses=declare_errors())
 limiter.limit(lambda: get_settings().geo_rate_limit)(blueprint)
 
 
-@blueprint.get("/geo/reverse", responses={200: ReverseGeocodeResult})
+@blueprint.get("/geo/reverse", operation_id="reverseGeocode", responses={200: ReverseGeocodeResult})
 def reverse_geocode(query: ReverseGeocodeQuery) -> dict[str, Any]:
     """Find the city and country of a coordinate."""
     return load_geocoder().reverse_geocode(query.lat, query.lng).model_dump()
