@@ -6,6 +6,7 @@ import type { Services } from "@/services/Services";
 import { cameraSchema, type CameraState } from "./cameraSchema";
 import { createFilterStore, type FilterState } from "./createFilterStore";
 import { createListsStore, type ListsState } from "./createListsStore";
+import { createMapStore, type MapState } from "./createMapStore";
 import { createPinsStore, type PinsState } from "./createPinsStore";
 import { draftSchema, type DraftState } from "./draftSchema";
 import { loadPersistedStore, type PersistedStore } from "./loadPersistedStore";
@@ -16,6 +17,7 @@ export interface Stores {
   pins: StoreApi<PinsState>;
   lists: StoreApi<ListsState>;
   filter: StoreApi<FilterState>;
+  map: StoreApi<MapState>;
   settings: PersistedStore<Settings>;
   camera: PersistedStore<CameraState>;
   draft: PersistedStore<DraftState>;
@@ -47,5 +49,6 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const lists = createListsStore(journal);
   const pins = createPinsStore(journal);
   const filter = createFilterStore(lists);
-  return { services, journal, stores: { pins, lists, filter, settings, camera, draft, sync } };
+  const map = createMapStore();
+  return { services, journal, stores: { pins, lists, filter, map, settings, camera, draft, sync } };
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 
 import { useTheme } from "@/theme/useTheme";
 
-// The Sheet component draws its own backdrop and animation over the screen below.
+// The Sheet component draws its own backdrop over the screen below.
 const SHEET: NativeStackNavigationOptions = {
   presentation: "transparentModal",
-  animation: "none",
+  animation: "fade",
   contentStyle: { backgroundColor: "transparent" },
 };
 const FULL_SCREEN: NativeStackNavigationOptions = {
