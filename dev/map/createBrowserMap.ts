@@ -1,6 +1,6 @@
 import * as Leaflet from "leaflet";
 import { createContext, use } from "react";
-import type { Camera, EdgePadding } from "react-native-maps";
+import type { Camera, EdgePadding, LatLng, Point } from "react-native-maps";
 
 import { getZoomForWorldSize } from "@/features/map/mercator";
 import type { MapHandle } from "@/services/MapComponents";
@@ -13,6 +13,14 @@ export interface BrowserMap {
   painter: Painter;
   handle: MapHandle;
   setPadding(padding: EdgePadding | undefined): void;
+  getWindowPoint(coordinate: LatLng): Point;
+}
+
+declare global {
+  interface Element {
+    /** Set on each map's container, for browser tests. */
+    browserMap?: BrowserMap;
+  }
 }
 
 export const BrowserMapContext = createContext<BrowserMap | null>(null);
@@ -79,7 +87,7 @@ export function createBrowserMap(
     map.remove();
   });
 
-  return {
+  container.browserMap = {
     map,
     painter: createPainter(map, canvas, signal),
     handle: {
@@ -91,5 +99,11 @@ export function createBrowserMap(
     setPadding({ top, right, bottom, left } = { top: 0, right: 0, bottom: 0, left: 0 }) {
       targetOffset = Leaflet.point((left - right) / 2, (top - bottom) / 2);
     },
+    getWindowPoint(coordinate) {
+      const { left, top } = container.getBoundingClientRect();
+      const { x, y } = map.latLngToContainerPoint(toNearestLatLng(map, coordinate));
+      return { x: left + x, y: top + y };
+    },
   };
+  return container.browserMap;
 }

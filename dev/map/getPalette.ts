@@ -1,6 +1,8 @@
-import type { MapStyleElement } from "react-native-maps";
+import type { MapStyleElement, MapType } from "react-native-maps";
 
+import { MAP_STYLES, type MapStyle } from "@/features/map/mapStyles";
 import type { MapComponentProps } from "@/services/MapComponents";
+import { withOpacity } from "@/theme/palette";
 
 export interface Palette {
   water: string;
@@ -12,31 +14,10 @@ export interface Palette {
 
 type StyleProps = Pick<MapComponentProps, "customMapStyle" | "mapType" | "userInterfaceStyle">;
 
-// Approximations of Google's own map types.
-const PALETTES = {
-  light: {
-    water: "#9CD3F0",
-    land: "#D8EDD3",
-    border: "#A4B3A6",
-    road: "#FFFFFF",
-    label: "#3C4043",
-  },
-  dark: { water: "#0E1A2B", land: "#1F3240", border: "#51647A", road: "#33475B", label: "#C3CCD6" },
-  hybrid: {
-    water: "#0F2F4F",
-    land: "#4F6238",
-    border: "#93A07C",
-    road: "#77835F",
-    label: "#FFFFFF",
-  },
-  terrain: {
-    water: "#A9CDE6",
-    land: "#CBDDB0",
-    border: "#98A283",
-    road: "#F4F1E4",
-    label: "#414A35",
-  },
-} satisfies Record<string, Palette>;
+const GOOGLE_STYLES: Partial<Record<MapType, MapStyle>> = {
+  hybrid: MAP_STYLES.satellite,
+  terrain: MAP_STYLES.terrain,
+};
 
 function findColor(
   style: MapStyleElement[],
@@ -52,12 +33,14 @@ function findColor(
 /** Reads the colours that the stand-in can draw from a Google map type and style. */
 export function getPalette({
   customMapStyle = [],
-  mapType,
+  mapType = "standard",
   userInterfaceStyle,
 }: StyleProps): Palette {
-  if (mapType === "hybrid" || mapType === "satellite") return PALETTES.hybrid;
-  if (mapType === "terrain") return PALETTES.terrain;
-  const base = userInterfaceStyle === "dark" ? PALETTES.dark : PALETTES.light;
+  const scheme = userInterfaceStyle === "dark" ? "dark" : "light";
+  const { colors, isDark } = (GOOGLE_STYLES[mapType] ?? MAP_STYLES.standard)[scheme];
+  const base = isDark
+    ? { ...colors, road: withOpacity(colors.border, 0.4), label: "#E4E8EC" }
+    : { ...colors, road: "#FFFFFF", label: "#3C4043" };
   return {
     water: findColor(customMapStyle, "water", "geometry") ?? base.water,
     land: findColor(customMapStyle, "all", "geometry") ?? base.land,

@@ -1,0 +1,85 @@
+import type { Pin } from "@/db/records";
+import { type Coordinate, formatDegrees } from "@/lib/coordinates";
+
+import { CELL_SIZE, type CellGroup, getColumnCount, groupByCell } from "./groupByCell";
+import { getWorldSize, unprojectPoint } from "./mercator";
+import { findInViewport, type MapViewport } from "./viewport";
+
+/** What one marker stands for: a single pin, or several that would overlap. */
+export interface PinGroup {
+  key: string;
+  coordinate: Coordinate;
+  pins: Pin[];
+}
+
+export const MAX_UNCLUSTERED_PIN_COUNT = 200;
+
+/** Markers are drawn this far beyond the screen, so that a short pan uncovers no empty edge. */
+const OVERSCAN = 2 * CELL_SIZE;
+/** The diameter of a large cluster marker, in points. */
+const MIN_CLUSTER_DISTANCE = 48;
+const NEIGHBOUR_OFFSETS = [-1, 0, 1];
+
+function groupByCoordinate(pins: readonly Pin[]): PinGroup[] {
+  const groups = new Map<string, PinGroup>();
+  for (const pin of pins) {
+    const key = `${formatDegrees(pin.latitude)},${formatDegrees(pin.longitude)}`;
+    const group = groups.get(key) ?? { key, coordinate: pin, pins: [] };
+    group.pins.push(pin);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+/** Joins each cell to a larger neighbour whose marker would overlap its own. */
+function mergeOverlappingCells(cells: CellGroup<Pin>[], zoom: number): CellGroup<Pin>[] {
+  const columnCount = getColumnCount(zoom);
+  const minDistance = MIN_CLUSTER_DISTANCE / getWorldSize(Math.floor(zoom));
+  const keptCells = new Map<number, CellGroup<Pin>>();
+
+  function findOverlappingCell({ index, center }: CellGroup<Pin>): CellGroup<Pin> | undefined {
+    const column = index % columnCount;
+    for (const rowOffset of NEIGHBOUR_OFFSETS) {
+      for (const columnOffset of NEIGHBOUR_OFFSETS) {
+        const rowStart = index - column + rowOffset * columnCount;
+        const other = keptCells.get(
+          rowStart + ((column + columnOffset + columnCount) % columnCount),
+        );
+        if (!other) continue;
+        const deltaX = other.center.x - center.x;
+        const distance = Math.hypot(deltaX - Math.round(deltaX), other.center.y - center.y);
+        if (distance < minDistance) return other;
+      }
+    }
+    return undefined;
+  }
+
+  for (const cell of cells) {
+    const largerCell = findOverlappingCell(cell);
+    if (largerCell) largerCell.items = largerCell.items.concat(cell.items);
+    else keptCells.set(cell.index, cell);
+  }
+  return [...keptCells.values()];
+}
+
+/** Groups `pins` so that no two markers overlap at `zoom`. Returns the largest groups first. */
+export function groupOverlappingPins(pins: readonly Pin[], zoom: number): PinGroup[] {
+  return mergeOverlappingCells(groupByCell(pins, zoom), zoom).map(({ index, items, center }) => ({
+    key: `${Math.floor(zoom)}/${index}`,
+    coordinate: unprojectPoint(center),
+    pins: items,
+  }));
+}
+
+/** Returns the markers for `viewport`: every pin, or clusters when over 200 pins are visible. */
+export function clusterPins(pins: readonly Pin[], viewport: MapViewport): PinGroup[] {
+  if (pins.length <= MAX_UNCLUSTERED_PIN_COUNT) return groupByCoordinate(pins);
+
+  const nearbyPins = findInViewport(pins, viewport, OVERSCAN);
+  if (nearbyPins.length <= MAX_UNCLUSTERED_PIN_COUNT) return groupByCoordinate(nearbyPins);
+
+  const visiblePins = findInViewport(nearbyPins, viewport);
+  if (visiblePins.length <= MAX_UNCLUSTERED_PIN_COUNT) return groupByCoordinate(visiblePins);
+
+  return groupOverlappingPins(nearbyPins, viewport.camera.zoom);
+}

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { useCallback } from "react";
+
+import type { Coordinate } from "@/lib/coordinates";
+import { useRuntime } from "@/state/useRuntime";
+
+import { filterPins } from "./filterPins";
+
+interface ShowOnMapOptions {
+  /** The filter to select; the default is "All". */
+  listId?: string | null;
+  /** The default is every place that the filter shows. */
+  coordinates?: readonly Coordinate[];
+}
+
+/** Returns a function that opens the flat map, filtered and fitted to some places. */
+export function useShowOnMap(): (options: ShowOnMapOptions) => void {
+  const { stores } = useRuntime();
+  return useCallback(
+    ({ listId = null, coordinates }) => {
+      const fitRequest = coordinates ?? filterPins(stores.pins.getState().pins, listId);
+      stores.filter.setState({ listId });
+      stores.map.setState({ mode: "flat", fitRequest });
+      if (router.canDismiss()) router.dismissAll();
+      router.navigate("/");
+    },
+    [stores],
+  );
+}

@@ -1,0 +1,52 @@
+import type { EdgePadding } from "react-native-maps";
+
+import type { Coordinate } from "@/lib/coordinates";
+
+import { getWorldSize, projectCoordinate, unprojectPoint } from "./mercator";
+import type { Size } from "./worldOutline";
+
+export interface MapCamera {
+  /** The coordinate at the centre of the map's padded area. */
+  center: Coordinate;
+  zoom: number;
+}
+
+export interface MapViewport {
+  camera: MapCamera;
+  size: Size;
+  padding?: EdgePadding;
+}
+
+export const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+export function getPaddedSize({ width, height }: Size, padding: EdgePadding): Size {
+  return {
+    width: width - padding.left - padding.right,
+    height: height - padding.top - padding.bottom,
+  };
+}
+
+/** Returns the coordinates within `margin` points of the viewport, also across the antimeridian. */
+export function findInViewport<Item extends Coordinate>(
+  items: readonly Item[],
+  { camera, size, padding = NO_PADDING }: MapViewport,
+  margin = 0,
+): Item[] {
+  const worldSize = getWorldSize(camera.zoom);
+  const center = projectCoordinate(camera.center);
+  const paddedSize = getPaddedSize(size, padding);
+  const left = center.x - (padding.left + paddedSize.width / 2 + margin) / worldSize;
+  const top = center.y - (padding.top + paddedSize.height / 2 + margin) / worldSize;
+  const bottom = top + (size.height + 2 * margin) / worldSize;
+
+  const west = unprojectPoint({ x: left, y: top }).longitude;
+  const longitudeSpan = ((size.width + 2 * margin) / worldSize) * 360;
+  // A polar coordinate is drawn at the edge of the projection.
+  const north = top <= 0 ? 90 : unprojectPoint({ x: left, y: top }).latitude;
+  const south = bottom >= 1 ? -90 : unprojectPoint({ x: left, y: bottom }).latitude;
+
+  return items.filter(
+    ({ latitude, longitude }) =>
+      latitude >= south && latitude <= north && (longitude - west + 360) % 360 <= longitudeSpan,
+  );
+}
