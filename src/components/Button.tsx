@@ -65,7 +65,7 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {Icon && !isLoading && <Icon size={isLarge ? 20 : 18} color={colors[color]} />}
       <Text
-        variant={isLarge ? "headline" : "body"}
+        variant={isLarge ? "headline" : isCompact && !isFilled ? "label" : "body"}
         weight="semibold"
         color={color}
         align="center"

@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { playSelectionHaptic } from "@/lib/haptics";
 import { translate } from "@/locales/translate";
@@ -17,6 +17,7 @@ type ColorSwatchesProps = {
   /** The selected swatch's `hex`. */
   value: string;
   onChange: (hex: string) => void;
+  style?: StyleProp<ViewStyle>;
 };
 
 /** One row where every swatch gets a full touch target, and two equal rows otherwise. */
@@ -25,6 +26,7 @@ export function ColorSwatches({
   swatches,
   value,
   onChange,
+  style,
 }: ColorSwatchesProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(Infinity);
@@ -41,7 +43,7 @@ export function ColorSwatches({
       role="radiogroup"
       aria-label={label}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.group}
+      style={[styles.group, style]}
     >
       {swatches.map(({ name, hex }) => {
         const isSelected = hex === value.toUpperCase();

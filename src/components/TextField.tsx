@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { countCodePoints } from "@/lib/text";
 import { createStyles } from "@/theme/createStyles";
@@ -11,6 +12,8 @@ type TextFieldProps = Omit<TextInputProps, "style"> &
   Pick<FieldProps, "label" | "error" | "hint" | "style"> & {
     /** In code points. Shows a counter near the limit; validation stays with the form. */
     characterLimit?: number;
+    /** A control inside the frame, after the text. */
+    trailing?: ReactNode;
   };
 
 const COUNTER_THRESHOLD = 0.8;
@@ -20,6 +23,7 @@ export function TextField({
   error,
   hint,
   characterLimit,
+  trailing,
   style,
   onFocus,
   onBlur,
@@ -41,39 +45,38 @@ export function TextField({
 
   return (
     <Field label={label} error={error} hint={hint} accessory={counter} style={style}>
-      <TextInput
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline ? styles.multiline : styles.singleLine,
-          isFocused && styles.focused,
-          !!error && styles.invalid,
-        ]}
-      />
+      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline ? styles.multiline : styles.singleLine]}
+        />
+        {trailing}
+      </View>
     </Field>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  input: {
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+  input: { flex: 1, minWidth: 0, paddingHorizontal: 14, paddingVertical: spacing.md },
+  frame: {
+    flexDirection: "row",
+    alignItems: "center",
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  singleLine: { minHeight: 48, fontSize: 17 },
+  singleLine: { minHeight: 46, fontSize: 17 },
   multiline: { minHeight: 112, maxHeight: 200, lineHeight: 22, textAlignVertical: "top" },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
