@@ -1,5 +1,4 @@
 import type { Stores } from "@/state/createRuntime";
-import type { Settings } from "@/state/settingsSchema";
 
 export const FREE_LIMITS = { places: 50, lists: 2 } as const;
 
@@ -16,8 +15,4 @@ export function countUsage(stores: Stores, resource: LimitedResource): number {
 export function getRemainingAllowance(stores: Stores, resource: LimitedResource): number {
   if (stores.settings.getState().premiumActive) return Infinity;
   return Math.max(0, FREE_LIMITS[resource] - countUsage(stores, resource));
-}
-
-export function isPremiumMapStyle(mapStyle: Settings["mapStyle"]): boolean {
-  return mapStyle !== "paper" && mapStyle !== "standard";
 }

@@ -1,8 +1,7 @@
+import { MAP_STYLES } from "@/features/map/mapStyles";
 import type { PremiumProduct } from "@/services/Billing";
 import type { Runtime, Stores } from "@/state/createRuntime";
 import type { Settings } from "@/state/settingsSchema";
-
-import { isPremiumMapStyle } from "./freeLimits";
 
 export type PurchaseOutcome = "purchased" | "cancelled" | "purchaseFailed";
 export type RestoreOutcome = "restored" | "nothingToRestore" | "restoreFailed";
@@ -23,7 +22,7 @@ export async function refreshPremiumStatus({ services, stores }: Runtime): Promi
       : {
           premiumActive: false,
           premiumProduct: null,
-          mapStyle: isPremiumMapStyle(mapStyle) ? "paper" : mapStyle,
+          mapStyle: MAP_STYLES[mapStyle].isPremium ? "paper" : mapStyle,
         },
   );
 }

@@ -2,7 +2,16 @@ import { createContext, use } from "react";
 
 import type { LimitedResource } from "./freeLimits";
 
-export type PaywallReason = LimitedResource | "export" | "backup" | "mapStyle" | "upgrade";
+export const PAYWALL_REASONS = [
+  "places",
+  "lists",
+  "export",
+  "backup",
+  "mapStyle",
+  "upgrade",
+] as const;
+
+export type PaywallReason = (typeof PAYWALL_REASONS)[number];
 
 /** Both checks open the Paywall when needed, and resolve to true when the action may proceed. */
 export interface PremiumGate {

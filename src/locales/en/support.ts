@@ -1,1 +1,31 @@
-export const support = {};
+export const support = {
+  title: "Contact support",
+  introduction: "Found a problem, or have an idea? We read every message.",
+  message: "Message",
+  messagePlaceholder: "What can we help with?",
+  messageRequired: "Write a message first.",
+  messageTooLong: "Keep your message to %{limit} characters.",
+  email: "Email (optional)",
+  emailPlaceholder: "you@example.com",
+  emailHint: "Add it if you would like a reply.",
+  emailInvalid: "Enter an email address like you@example.com, or leave it empty.",
+  disclosure: "We send only what you write here and the app’s version, never your journal.",
+  send: "Send message",
+  sending: "Sending…",
+  failed: {
+    title: "Your message wasn’t sent",
+    unreachable: "Your text is still here. Check your connection and try again.",
+    rateLimited: "You have sent a lot of messages. Your text is still here; try again in an hour.",
+  },
+  sent: {
+    title: "Message sent",
+    withReply: "Thank you. We’ll reply to %{email}.",
+    withoutReply: "Thank you for helping to make Roamink better.",
+  },
+  discard: {
+    title: "Discard your message?",
+    message: "It hasn’t been sent yet.",
+    confirm: "Discard message",
+    cancel: "Keep writing",
+  },
+};

@@ -1,5 +1,76 @@
-import type { ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-export function PaywallScreen(): ReactNode {
-  return null;
+import { BodyLayout } from "@/components/BodyLayout";
+import { usePremiumGate } from "@/features/premium/usePremiumGate";
+import type { PremiumProduct } from "@/services/Billing";
+import { useSetting } from "@/state/useSetting";
+import { createStyles } from "@/theme/createStyles";
+
+import { OfferList } from "./OfferList";
+import { PaywallActions } from "./PaywallActions";
+import { PaywallHero } from "./PaywallHero";
+import { PaywallPitch } from "./PaywallPitch";
+import { useOffers } from "./useOffers";
+
+export function PaywallScreen(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const gate = usePremiumGate();
+  const isPremium = useSetting("premiumActive");
+  const { status, offers, retry } = useOffers();
+  const [preferredProduct, setPreferredProduct] = useState<PremiumProduct>("yearly");
+  const selectedOffer = offers.find(({ product }) => product === preferredProduct) ?? offers[0];
+
+  useEffect(() => () => gate.notifyPaywallClosed(), [gate]);
+
+  // Waits for focus, because a purchase can complete while Terms or Privacy is open on top.
+  useFocusEffect(
+    useCallback(() => {
+      if (isPremium) router.back();
+    }, [isPremium]),
+  );
+
+  return (
+    <View style={styles.screen}>
+      <PaywallHero onClose={router.back} />
+      <View style={styles.panel}>
+        <BodyLayout
+          bottomInset={insets.bottom}
+          contentStyle={styles.content}
+          footer={
+            <PaywallActions
+              status={status}
+              offer={selectedOffer}
+              onRetry={retry}
+              onClose={router.back}
+            />
+          }
+        >
+          <PaywallPitch />
+          <OfferList
+            status={status}
+            offers={offers}
+            selectedOffer={selectedOffer}
+            onSelect={setPreferredProduct}
+          />
+        </BodyLayout>
+      </View>
+    </View>
+  );
 }
+
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  screen: { flex: 1, backgroundColor: colors.brand },
+  panel: {
+    flex: 1,
+    marginTop: -radii.sheet,
+    overflow: "hidden",
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.xl, paddingTop: spacing.xl, paddingBottom: spacing.lg },
+}));
