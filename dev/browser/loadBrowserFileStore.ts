@@ -43,5 +43,6 @@ export async function loadBrowserFileStore(): Promise<FileStore> {
     remove,
     listFiles: (directory) =>
       [...blobs.keys()].filter((path) => path.slice(0, path.lastIndexOf("/")) === directory),
+    getFreeByteCount: () => Infinity,
   };
 }

@@ -5,3 +5,8 @@ export const ORIGINAL_DIRECTORY = "photos/originals";
 export function buildThumbnailPath(photoId: string): string {
   return `${THUMBNAIL_DIRECTORY}/${photoId}.jpg`;
 }
+
+/** An original keeps its format, which image decoders detect without a file extension. */
+export function buildOriginalPath(photoId: string): string {
+  return `${ORIGINAL_DIRECTORY}/${photoId}`;
+}

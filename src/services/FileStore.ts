@@ -10,6 +10,7 @@ export interface FileStore {
   move(sourcePath: string, path: string): Promise<void>;
   /** Does nothing when the file is absent. */
   remove(path: string): void;
-  /** Returns the paths of the files directly in `directory`. */
+  /** Returns the paths of the files in `directory`, which must have no subdirectories. */
   listFiles(directory: string): string[];
+  getFreeByteCount(): number;
 }

@@ -25,12 +25,10 @@ export const deviceFileStore: FileStore = {
     const file = resolveFile(path);
     if (file.exists) file.delete();
   },
-  listFiles(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    if (!directory.exists) return [];
-    return directory
-      .list()
-      .filter((entry) => entry instanceof File)
-      .map((file) => `${directoryPath}/${file.name}`);
+  listFiles(directory) {
+    // `list()` would create a native object for each of thousands of files.
+    const fileNames = new Directory(Paths.document, directory).info().files ?? [];
+    return fileNames.map((fileName) => `${directory}/${fileName}`);
   },
+  getFreeByteCount: () => Paths.availableDiskSpace,
 };
