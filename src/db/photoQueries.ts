@@ -19,7 +19,11 @@ function selectLivePlaces(database: Database): SQLWrapper {
 }
 
 export function findPhotosInUse(database: Database): PhotoRef[] {
-  return database.select().from(photosTable).where(exists(selectLivePlaces(database))).all();
+  return database
+    .select()
+    .from(photosTable)
+    .where(exists(selectLivePlaces(database)))
+    .all();
 }
 
 export function isPhotoInUse(database: Database, photoId: string): boolean {

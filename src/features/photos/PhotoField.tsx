@@ -27,7 +27,12 @@ interface PhotoFieldProps {
 
 const NO_SUGGESTIONS: PhotoSuggestions = { visitDate: null, coordinate: null };
 
-export function PhotoField({ value, onChange, onBusyChange, style }: PhotoFieldProps): ReactElement {
+export function PhotoField({
+  value,
+  onChange,
+  onBusyChange,
+  style,
+}: PhotoFieldProps): ReactElement {
   const runtime = useRuntime();
   const { files } = runtime.services;
   const { colors } = useTheme();

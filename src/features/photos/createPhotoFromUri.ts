@@ -38,7 +38,8 @@ export async function createPhotoFromUri(
   const thumbnail = await photoLibrary.createThumbnail(source.uri);
   try {
     await files.writeBytes(photo.thumbnailPath, thumbnail);
-    if (photo.copiedPath) await files.copyFromUri(source.originalUri ?? source.uri, photo.copiedPath);
+    if (photo.copiedPath)
+      await files.copyFromUri(source.originalUri ?? source.uri, photo.copiedPath);
   } catch (error) {
     removePhotoFiles(files, photo);
     throw error;

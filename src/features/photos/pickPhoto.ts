@@ -29,7 +29,10 @@ export async function pickPhoto(
       takenAt: takenTime?.takenAt,
       location,
     });
-    return { photo, suggestions: { visitDate: takenTime?.localDate ?? null, coordinate: location } };
+    return {
+      photo,
+      suggestions: { visitDate: takenTime?.localDate ?? null, coordinate: location },
+    };
   } finally {
     image.release();
   }

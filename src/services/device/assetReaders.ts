@@ -7,8 +7,10 @@ import type { PhotoLibrary } from "../PhotoLibrary";
  * An asset's id is its PhotoKit local identifier or its MediaStore row id. The image picker
  * reports that form, whereas expo-media-library reports a URI.
  */
-export interface AssetReader
-  extends Pick<PhotoLibrary, "getAssetUri" | "readLocation" | "readExifTime" | "resolveOriginalUri"> {
+export interface AssetReader extends Pick<
+  PhotoLibrary,
+  "getAssetUri" | "readLocation" | "readExifTime" | "resolveOriginalUri"
+> {
   getAssetId(assetUri: string): string;
 }
 
