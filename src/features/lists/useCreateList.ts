@@ -10,22 +10,25 @@ import { useRuntime } from "@/state/useRuntime";
  * It resolves with the new list, or null, when the calling screen has the focus again.
  */
 export function useCreateList(): () => Promise<List | null> {
-  const { services, stores } = useRuntime();
+  const { journal } = useRuntime();
   const gate = usePremiumGate();
   const navigation = useNavigation();
 
   return useCallback(async () => {
     if (!(await gate.ensureAllowance("lists"))) return null;
 
-    // The caller chooses the id, so a list that sync adds meanwhile is not mistaken for the result.
-    const newId = services.random.createUuid();
-    await new Promise<void>((resolve) => {
-      const unsubscribe = navigation.addListener("focus", () => {
-        unsubscribe();
-        resolve();
-      });
-      router.navigate({ pathname: "/list-editor", params: { newId } });
+    let createdList: List | null = null;
+    const unsubscribeFromJournal = journal.subscribe(({ lists, hasPendingRecords }) => {
+      // A list that sync pulls meanwhile is not pending, so it is not mistaken for the result.
+      if (hasPendingRecords) createdList = lists[0] ?? createdList;
     });
-    return stores.lists.getState().listsById.get(newId) ?? null;
-  }, [gate, navigation, services, stores]);
+    return new Promise((resolve) => {
+      const unsubscribeFromFocus = navigation.addListener("focus", () => {
+        unsubscribeFromFocus();
+        unsubscribeFromJournal();
+        resolve(createdList);
+      });
+      router.navigate("/list-editor");
+    });
+  }, [gate, journal, navigation]);
 }

@@ -1,1 +1,64 @@
-export const lists = {};
+export const lists = {
+  title: "Lists",
+  allPlaces: "All places",
+  edit: "Edit",
+  newList: "New list",
+  showOnMap: "Show on map",
+  goToMap: "Go to the map",
+  summary: "%{places} in %{countries}",
+  failureDetail: "Nothing was lost. Free some space on your phone, then try again.",
+  search: {
+    placeholder: "Search your places",
+    noResultsTitle: "No places found",
+    noResultsMessage: "Check the spelling, or try a title, city, country or word from your notes.",
+  },
+  reorder: {
+    hint: "Drag a handle to reorder. The map’s filters follow this order.",
+    moveUp: "Move up",
+    moveDown: "Move down",
+    position: "%{name} is now %{position} of %{total}",
+    failure: "The new order wasn’t saved",
+  },
+  menu: { label: "Options for %{name}", edit: "Rename or recolour", delete: "Delete list" },
+  deletion: {
+    title: "Delete “%{name}”?",
+    message: {
+      one: "This list holds 1 place. It will stay in your journal and on the map.",
+      other: "This list holds %{count} places. They will stay in your journal and on the map.",
+    },
+    emptyMessage: "This list holds no places.",
+    success: "“%{name}” deleted",
+    failure: "The list wasn’t deleted",
+  },
+  editor: {
+    newTitle: "New List",
+    editTitle: "Edit List",
+    name: "List name",
+    namePlaceholder: "Beaches, bookshops, road trips…",
+    color: "Colour",
+    create: "Create list",
+    save: "Save changes",
+    failure: "The list wasn’t saved",
+    errors: {
+      nameRequired: "Give your list a name.",
+      nameTooLong: "Use %{limit} characters or fewer.",
+      nameInUse: "You already have a list with this name.",
+    },
+    discard: {
+      newTitle: "Discard this list?",
+      editTitle: "Discard your changes?",
+      confirm: "Discard",
+      cancel: "Keep editing",
+    },
+  },
+  empty: {
+    title: "No places yet",
+    listMessage: "Choose this list when you add or edit a place, and it will appear here.",
+    journalMessage: "Drop a pin or import some photos, and your places will appear here.",
+  },
+  notFound: {
+    title: "This list isn’t here",
+    message: "It may have been deleted. Any places it held are still in your journal.",
+    action: "See your lists",
+  },
+};

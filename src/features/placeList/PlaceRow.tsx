@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
+
+import { Row } from "@/components/Row";
+import type { PlaceSummary } from "@/db/findPlaceSummaries";
+import { formatLongDate, toCalendarDate } from "@/lib/calendarDate";
+import { formatDegrees } from "@/lib/coordinates";
+import { getCountryName } from "@/lib/countries";
+import { useRuntime } from "@/state/useRuntime";
+
+import { formatVisitDate } from "./formatVisitDate";
+import { PlaceThumbnail } from "./PlaceThumbnail";
+
+type PlaceRowProps = {
+  place: PlaceSummary;
+  /** The year that the date leaves out. The default is the current year. */
+  impliedYear?: string;
+};
+
+export function PlaceRow({ place, impliedYear }: PlaceRowProps): ReactElement {
+  const today = toCalendarDate(useRuntime().services.clock.now());
+  const location = formatLocation(place);
+
+  function openPlace(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: "/place/[id]", params: { id: place.id } });
+  }
+
+  return (
+    <Row
+      title={place.title}
+      subtitle={location}
+      value={formatVisitDate(place.visitedAt, today, impliedYear)}
+      aria-label={[place.title, location, formatLongDate(place.visitedAt)].join(", ")}
+      emphasis="strong"
+      numberOfLines={1}
+      leading={<PlaceThumbnail place={place} />}
+      onPress={openPlace}
+    />
+  );
+}
+
+/** Falls back to coordinates at sea and while the address lookup is pending. */
+function formatLocation({ city, countryCode, latitude, longitude }: PlaceSummary): string {
+  const names = new Set([city, countryCode && getCountryName(countryCode)].filter(Boolean));
+  return (names.size > 0 ? [...names] : [latitude, longitude].map(formatDegrees)).join(", ");
+}

@@ -1,0 +1,114 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { Keyboard, StyleSheet } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { ColorSwatches } from "@/components/ColorSwatches";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { Field } from "@/components/Field";
+import { Sheet } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
+import { MAX_LIST_NAME_LENGTH, type List } from "@/db/records";
+import { createListFormSchema, type ListFormValues } from "@/features/lists/listFormSchema";
+import { pickListColor } from "@/features/lists/pickListColor";
+import { usePremiumGate } from "@/features/premium/usePremiumGate";
+import { playSaveHaptic } from "@/lib/haptics";
+import { translate } from "@/locales/translate";
+import { useLists } from "@/state/useLists";
+import { useRuntime } from "@/state/useRuntime";
+import { LIST_COLORS } from "@/theme/palette";
+import { SPACING } from "@/theme/tokens";
+
+/** Edits `list`, or creates a list without it. */
+export function ListForm({ list }: { list?: List }): ReactElement {
+  const { journal } = useRuntime();
+  const { lists } = useLists();
+  const gate = usePremiumGate();
+  const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
+  const { control, handleSubmit, setError, formState } = useForm<ListFormValues>({
+    resolver: zodResolver(createListFormSchema(lists, list)),
+    defaultValues: { name: list?.name ?? "", color: list?.color ?? pickListColor(lists) },
+  });
+  const { errors, isDirty, isSubmitting } = formState;
+  const { field: nameField } = useController({ control, name: "name" });
+  const { field: colorField } = useController({ control, name: "color" });
+
+  const saveList = handleSubmit(async (values) => {
+    Keyboard.dismiss();
+    // A link, a sync or a lapsed subscription can put the user at the limit with this sheet open.
+    if (!list && !(await gate.ensureAllowance("lists"))) return;
+    try {
+      if (!list) journal.lists.create(values);
+      else if (isDirty) journal.lists.update(list.id, values);
+    } catch {
+      setError("root", { message: translate("lists.editor.failure") });
+      return;
+    }
+    playSaveHaptic();
+    router.back();
+  });
+
+  function requestClose(): boolean {
+    if (isDirty) setIsDiscardDialogVisible(true);
+    else router.back();
+    return !isDirty;
+  }
+
+  function discardChanges(): void {
+    setIsDiscardDialogVisible(false);
+    router.back();
+  }
+
+  return (
+    <>
+      <Sheet
+        title={translate(list ? "lists.editor.editTitle" : "lists.editor.newTitle")}
+        onRequestClose={requestClose}
+        contentStyle={styles.content}
+        footer={
+          <Button
+            label={translate(list ? "lists.editor.save" : "lists.editor.create")}
+            isLoading={isSubmitting}
+            onPress={saveList}
+          />
+        }
+      >
+        {errors.root && (
+          <Banner tone="danger" title={errors.root.message} message={translate("lists.failureDetail")} />
+        )}
+        <TextField
+          label={translate("lists.editor.name")}
+          placeholder={translate("lists.editor.namePlaceholder")}
+          value={nameField.value}
+          onChangeText={nameField.onChange}
+          error={errors.name?.message}
+          characterLimit={MAX_LIST_NAME_LENGTH}
+          autoFocus={!list}
+          enterKeyHint="done"
+        />
+        <Field label={translate("lists.editor.color")}>
+          <ColorSwatches
+            label={translate("lists.editor.color")}
+            swatches={LIST_COLORS}
+            value={colorField.value}
+            onChange={colorField.onChange}
+          />
+        </Field>
+      </Sheet>
+      <ConfirmDialog
+        isVisible={isDiscardDialogVisible}
+        title={translate(list ? "lists.editor.discard.editTitle" : "lists.editor.discard.newTitle")}
+        confirmLabel={translate("lists.editor.discard.confirm")}
+        cancelLabel={translate("lists.editor.discard.cancel")}
+        isDestructive
+        onConfirm={discardChanges}
+        onCancel={() => setIsDiscardDialogVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.lg, paddingTop: SPACING.xs } });

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Row, type RowProps } from "@/components/Row";
+import type { List } from "@/db/records";
+import { ListTile } from "@/features/lists/ListTile";
+import { translate } from "@/locales/translate";
+
+type ListRowProps = Pick<RowProps, "trailing" | "hasChevron" | "onPress" | "style"> & {
+  /** Without it the row stands for "All places". */
+  list?: List;
+  placeCount?: number;
+};
+
+export function ListRow({ list, placeCount = 0, style, ...rowProps }: ListRowProps): ReactElement {
+  const title = list?.name ?? translate("lists.allPlaces");
+  const subtitle = translate("common.placeCount", { count: placeCount });
+  return (
+    <Row
+      {...rowProps}
+      title={title}
+      subtitle={subtitle}
+      aria-label={`${title}, ${subtitle}`}
+      emphasis="large"
+      numberOfLines={2}
+      leading={<ListTile list={list} />}
+      style={[styles.row, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 14 } });
