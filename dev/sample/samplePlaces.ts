@@ -1,17 +1,8 @@
 import type { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
 
-export type SampleListKey = keyof typeof BUILT_IN_LIST_IDS | "coffee";
+import type { SamplePhotoName } from "../photos/samplePhotos";
 
-export type SamplePhotoName =
-  | "aitzgorri"
-  | "dandelions"
-  | "dogs-on-balcony"
-  | "fig"
-  | "forest-stream"
-  | "hilltop-sunset"
-  | "paintbrushes"
-  | "picos-de-europa"
-  | "wine";
+export type SampleListKey = keyof typeof BUILT_IN_LIST_IDS | "coffee";
 
 type SamplePlace = [
   visitedAt: string,
@@ -31,11 +22,11 @@ type SamplePlace = [
 export const SAMPLE_PLACES: readonly SamplePlace[] = [
   ["2026-11-08", "Autumn under Aizkorri", 42.9755, -2.2903, "Zegama", "Basque Country", "ES", ["nature", "travel"], "The larches had just turned. Three hours up, bean stew at the bottom.", "aitzgorri"],
   ["2026-11-06", "Pintxos in the old town", 43.3238, -1.9846, "San Sebastián", "Basque Country", "ES", ["restaurants"], "Anchovies first, then the burnt cheesecake. Go before eight."],
-  ["2026-09-14", "Sunset from the Peninha", 38.7686, -9.4603, "Sintra", "Lisbon", "PT", ["memories", "nature"], "We had the hilltop to ourselves and stayed until the lighthouse came on.", "hilltop-sunset"],
+  ["2026-09-14", "Sunset from the Peninha", 38.7686, -9.4603, "Sintra", "Lisbon", "PT", ["memories", "nature"], "We had the hilltop to ourselves and stayed until the lighthouse came on.", "hilltopSunset"],
   ["2026-09-13", "Grilled sardines by the harbour", 38.6968, -9.4204, "Cascais", "Lisbon", "PT", ["restaurants"], "Ask for the table by the wall."],
   ["2026-09-11", "Figs at the Ribeira market", 38.7071, -9.1459, "Lisbon", "Lisbon", "PT", ["restaurants", "travel"], "The last of the season, still warm from the crate.", "fig"],
   ["2026-09-10", "Café A Brasileira", 38.7107, -9.1421, "Lisbon", "Lisbon", "PT", ["coffee"], "A bica at the counter, like everyone else."],
-  ["2026-08-02", "Above Fuente Dé", 43.1582, -4.8066, "Camaleño", "Cantabria", "ES", ["nature", "travel"], "First cable car of the day. Snow in the gullies, even in August.", "picos-de-europa"],
+  ["2026-08-02", "Above Fuente Dé", 43.1582, -4.8066, "Camaleño", "Cantabria", "ES", ["nature", "travel"], "First cable car of the day. Snow in the gullies, even in August.", "picosDeEuropa"],
   ["2026-06-19", "Forest trail", 57.1745, -3.8146, "Aviemore", "Scotland", "GB", ["nature"], "Red squirrels, and not one other walker."],
   ["2026-06-16", "Arthur’s Seat", 55.9441, -3.1618, "Edinburgh", "Scotland", "GB", ["travel", "nature"]],
   ["2026-05-09", "Painting class in Montmartre", 48.8865, 2.3408, "Paris", "Île-de-France", "FR", ["memories"], "Maya’s birthday present. My Sacré-Cœur looks like a meringue.", "paintbrushes"],
@@ -52,11 +43,11 @@ export const SAMPLE_PLACES: readonly SamplePlace[] = [
   ["2025-10-14", "Cacio e pepe in Trastevere", 41.8881, 12.4771, "Rome", "Lazio", "IT", ["restaurants"], "No bookings. Arrive hungry."],
   ["2025-10-13", "Sant’Eustachio", 41.8983, 12.4754, "Rome", "Lazio", "IT", ["coffee"], "It comes sweetened unless you say otherwise."],
   ["2025-10-12", "Lost in Cannaregio", 45.4453, 12.3323, "Venice", "Veneto", "IT", ["travel"]],
-  ["2025-08-22", "Gorges du Fier", 45.8971, 6.0436, "Lovagny", "Auvergne-Rhône-Alpes", "FR", ["nature"], "Cool and green on the hottest day of the year.", "forest-stream"],
+  ["2025-08-22", "Gorges du Fier", 45.8971, 6.0436, "Lovagny", "Auvergne-Rhône-Alpes", "FR", ["nature"], "Cool and green on the hottest day of the year.", "forestStream"],
   ["2025-08-20", "Swimming in Lake Annecy", 45.8964, 6.1365, "Annecy", "Auvergne-Rhône-Alpes", "FR", ["nature", "memories"]],
   ["2025-08-18", "Lunch at a bouchon", 45.7621, 4.8275, "Lyon", "Auvergne-Rhône-Alpes", "FR", ["restaurants"], "Quenelles, then a very slow walk."],
   ["2025-08-15", "Calanque de Sugiton", 43.2124, 5.4541, "Marseille", "Provence-Alpes-Côte d’Azur", "FR", ["nature"]],
-  ["2025-07-07", "The neighbours in Nordnes", 60.3968, 5.3117, "Bergen", "Vestland", "NO", ["memories", "travel"], "These two inspected us every morning from the balcony.", "dogs-on-balcony"],
+  ["2025-07-07", "The neighbours in Nordnes", 60.3968, 5.3117, "Bergen", "Vestland", "NO", ["memories", "travel"], "These two inspected us every morning from the balcony.", "dogsOnBalcony"],
   ["2025-05-23", "Dandelion meadow", 47.4812, 11.0821, "Garmisch-Partenkirchen", "Bavaria", "DE", ["nature", "memories"], "Missed the train for this light.", "dandelions"],
   ["2025-02-11", "Northern lights", 69.6318, 18.9086, "Tromsø", "Troms", "NO", ["nature", "memories"], "Minus fourteen, and nobody wanted to go in."],
   ["2024-11-21", "Table Mountain", -33.9575, 18.4031, "Cape Town", "Western Cape", "ZA", ["nature", "travel"]],

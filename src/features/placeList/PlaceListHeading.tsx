@@ -6,7 +6,11 @@ import { SPACING } from "@/theme/tokens";
 
 type PlaceListHeadingProps = { leading: ReactNode; title: string; subtitle: string };
 
-export function PlaceListHeading({ leading, title, subtitle }: PlaceListHeadingProps): ReactElement {
+export function PlaceListHeading({
+  leading,
+  title,
+  subtitle,
+}: PlaceListHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       {leading}
@@ -23,6 +27,11 @@ export function PlaceListHeading({ leading, title, subtitle }: PlaceListHeadingP
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingBottom: SPACING.lg },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
   texts: { flex: 1 },
 });

@@ -4,7 +4,14 @@ import { getVisitYear } from "./formatVisitDate";
 
 export type PlaceListItem =
   | { type: "year"; key: string; year: string }
-  | { type: "place"; key: string; year: string; place: PlaceSummary; isFirst: boolean; isLast: boolean };
+  | {
+      type: "place";
+      key: string;
+      year: string;
+      place: PlaceSummary;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
 /** Inserts a heading before each year of `places`, which must be sorted by visit date. */
 export function groupByYear(places: readonly PlaceSummary[]): PlaceListItem[] {

@@ -17,7 +17,8 @@ export const stats = {
   country: {
     summary: "%{places} in %{cities}",
     emptyTitle: "No places here",
-    emptyMessage: "Your journal has no places in this country. They may have been moved or deleted.",
+    emptyMessage:
+      "Your journal has no places in this country. They may have been moved or deleted.",
     emptyAction: "See your stats",
   },
 };

@@ -77,7 +77,11 @@ export function ListForm({ list }: { list?: List }): ReactElement {
         }
       >
         {errors.root && (
-          <Banner tone="danger" title={errors.root.message} message={translate("lists.failureDetail")} />
+          <Banner
+            tone="danger"
+            title={errors.root.message}
+            message={translate("lists.failureDetail")}
+          />
         )}
         <TextField
           label={translate("lists.editor.name")}

@@ -32,12 +32,22 @@ export function ListsScreen(): ReactElement {
         label={translate(isEditing ? "common.done" : "lists.edit")}
         onPress={() => setIsEditing(!isEditing)}
       />
-      <IconButton variant="accent" icon={Plus} label={translate("lists.newList")} onPress={createList} />
+      <IconButton
+        variant="accent"
+        icon={Plus}
+        label={translate("lists.newList")}
+        onPress={createList}
+      />
     </>
   );
 
   return (
-    <Screen title={translate("lists.title")} hasLargeTitle isScrollable={false} actions={!isSearching && actions}>
+    <Screen
+      title={translate("lists.title")}
+      hasLargeTitle
+      isScrollable={false}
+      actions={!isSearching && actions}
+    >
       {isEditing ? (
         <SortableLists />
       ) : (

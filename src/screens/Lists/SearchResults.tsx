@@ -17,6 +17,11 @@ function NoResults(): ReactElement {
   const title = translate("lists.search.noResultsTitle");
   useAnnouncement(title);
   return (
-    <EmptyState icon={SearchX} tone="neutral" title={title} message={translate("lists.search.noResultsMessage")} />
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={title}
+      message={translate("lists.search.noResultsMessage")}
+    />
   );
 }

@@ -26,14 +26,24 @@ type SortableListRowProps = {
 };
 
 /** A row with a drag handle, and a menu that moves it without dragging. */
-export function SortableListRow({ list, placeCount, index, listCount, onMove }: SortableListRowProps): ReactElement {
+export function SortableListRow({
+  list,
+  placeCount,
+  index,
+  listCount,
+  onMove,
+}: SortableListRowProps): ReactElement {
   const { colors } = useTheme();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   function moveToIndex(targetIndex: number): void {
     if (!onMove(list, targetIndex)) return;
     AccessibilityInfo.announceForAccessibility(
-      translate("lists.reorder.position", { name: list.name, position: targetIndex + 1, total: listCount }),
+      translate("lists.reorder.position", {
+        name: list.name,
+        position: targetIndex + 1,
+        total: listCount,
+      }),
     );
   }
 
@@ -42,7 +52,11 @@ export function SortableListRow({ list, placeCount, index, listCount, onMove }: 
     { label: translate("lists.reorder.moveDown"), icon: ArrowDown, targetIndex: index + 1 },
   ]
     .filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < listCount)
-    .map(({ label, icon, targetIndex }) => ({ label, icon, onPress: () => moveToIndex(targetIndex) }));
+    .map(({ label, icon, targetIndex }) => ({
+      label,
+      icon,
+      onPress: () => moveToIndex(targetIndex),
+    }));
 
   const controls = (
     <View style={styles.controls}>
@@ -64,7 +78,12 @@ export function SortableListRow({ list, placeCount, index, listCount, onMove }: 
       <Card>
         <ListRow list={list} placeCount={placeCount} trailing={controls} style={styles.row} />
       </Card>
-      <ListMenu list={list} isVisible={isMenuVisible} extraActions={moveActions} onClose={() => setIsMenuVisible(false)} />
+      <ListMenu
+        list={list}
+        isVisible={isMenuVisible}
+        extraActions={moveActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
     </>
   );
 }
@@ -72,5 +91,10 @@ export function SortableListRow({ list, placeCount, index, listCount, onMove }: 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, paddingRight: SPACING.xs },
   controls: { flexDirection: "row", alignItems: "center" },
-  handle: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  handle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });
