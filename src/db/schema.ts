@@ -24,11 +24,22 @@ export const placesTable = sqliteTable(
     searchText: text("search_text").notNull(),
   },
   (table) => [
+    // The trailing columns let filters, search and counts read only the index.
     index("places_by_visit")
-      .on(table.visitedAt, table.createdAt, table.id)
+      .on(
+        table.visitedAt,
+        table.createdAt,
+        table.id,
+        table.listIds,
+        table.countryCode,
+        table.searchText,
+      )
       .where(sql`deleted_at is null`),
     index("places_by_city")
-      .on(table.countryCode, table.city)
+      .on(table.countryCode, table.city, table.listIds)
+      .where(sql`deleted_at is null`),
+    index("places_by_lists")
+      .on(table.listIds, table.visitedAt, table.photoId)
       .where(sql`deleted_at is null`),
     index("places_by_photo")
       .on(table.photoId)

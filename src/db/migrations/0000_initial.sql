@@ -42,8 +42,9 @@ CREATE TABLE `places` (
 	`search_text` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `places_by_visit` ON `places` (`visited_at`,`created_at`,`id`) WHERE deleted_at is null;--> statement-breakpoint
-CREATE INDEX `places_by_city` ON `places` (`country_code`,`city`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `places_by_visit` ON `places` (`visited_at`,`created_at`,`id`,`list_ids`,`country_code`,`search_text`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `places_by_city` ON `places` (`country_code`,`city`,`list_ids`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `places_by_lists` ON `places` (`list_ids`,`visited_at`,`photo_id`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `places_by_photo` ON `places` (`photo_id`) WHERE photo_id is not null;--> statement-breakpoint
 CREATE INDEX `places_by_geocode_state` ON `places` (`geocode_state`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE TABLE `sync_records` (
