@@ -17,9 +17,8 @@ const ICON_SIZE = 15;
 export function PinShape({ color, icon: Icon, hasOwnIcon }: ListAppearance): ReactElement {
   const { onSwatch } = useTheme().colors;
 
-  // Android snapshots a marker's view, which must have a fixed size and must not be flattened.
   return (
-    <View collapsable={false} style={styles.pin}>
+    <View style={styles.pin}>
       <Svg width={PIN_WIDTH} height={PIN_HEIGHT}>
         <Ellipse cx={HEAD_CENTER.x} cy={41.5} rx={5} ry={2} opacity={0.14} />
         <Path

@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { useListAppearance } from "@/features/lists/useListAppearance";
 import type { MarkerComponentProps } from "@/services/MapComponents";
-import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 
-import { PIN_ANCHOR, PIN_HEIGHT, PinShape } from "./PinShape";
+import { PIN_ANCHOR, PinShape } from "./PinShape";
 import { SnapshotMarker } from "./SnapshotMarker";
 
 type PlaceMarkerProps = Omit<MarkerComponentProps, "anchor" | "children" | "tracksViewChanges"> & {
@@ -17,14 +15,13 @@ export function PlaceMarker({ listIds, ...props }: PlaceMarkerProps): ReactEleme
   const appearance = useListAppearance(listIds);
 
   return (
-    <SnapshotMarker testID="place-marker" {...props} anchor={PIN_ANCHOR} contentKey={appearance}>
-      <View collapsable={false} style={styles.target}>
-        <PinShape {...appearance} />
-      </View>
+    <SnapshotMarker
+      testID="place-marker"
+      {...props}
+      anchor={PIN_ANCHOR}
+      contentKey={`${appearance.color} ${appearance.icon.displayName}`}
+    >
+      <PinShape {...appearance} />
     </SnapshotMarker>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { width: MIN_TOUCH_SIZE, height: PIN_HEIGHT, alignItems: "center" },
-});

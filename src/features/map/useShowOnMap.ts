@@ -18,7 +18,9 @@ export function useShowOnMap(): (options: ShowOnMapOptions) => void {
   const { stores } = useRuntime();
   return useCallback(
     ({ listId = null, coordinates }) => {
-      const fitRequest = coordinates ?? filterPins(stores.pins.getState().pins, listId);
+      const fitRequest = {
+        coordinates: coordinates ?? filterPins(stores.pins.getState().pins, listId),
+      };
       stores.filter.setState({ listId });
       stores.map.setState({ mode: "flat", fitRequest });
       if (router.canDismiss()) router.dismissAll();

@@ -1,4 +1,4 @@
-import type { EdgePadding } from "react-native-maps";
+import type { EdgePadding, Point } from "react-native-maps";
 
 import type { Coordinate } from "@/lib/coordinates";
 
@@ -23,6 +23,22 @@ export function getPaddedSize({ width, height }: Size, padding: EdgePadding): Si
   return {
     width: width - padding.left - padding.right,
     height: height - padding.top - padding.bottom,
+  };
+}
+
+/** Returns the position of `coordinate` from the map's top left, in the nearest copy of the world. */
+export function getScreenPoint(
+  coordinate: Coordinate,
+  { camera, size, padding = NO_PADDING }: MapViewport,
+): Point {
+  const worldSize = getWorldSize(camera.zoom);
+  const point = projectCoordinate(coordinate);
+  const center = projectCoordinate(camera.center);
+  const paddedSize = getPaddedSize(size, padding);
+  const deltaX = point.x - center.x;
+  return {
+    x: padding.left + paddedSize.width / 2 + (deltaX - Math.round(deltaX)) * worldSize,
+    y: padding.top + paddedSize.height / 2 + (point.y - center.y) * worldSize,
   };
 }
 

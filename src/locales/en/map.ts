@@ -1,1 +1,20 @@
-export const map = {};
+export const map = {
+  filters: "Filter by list",
+  allFilter: "All",
+  showGlobe: "Show globe",
+  showFlatMap: "Show map",
+  importPhotos: "Import photos",
+  emptyHint: "Long-press the map or import photos to add your first place.",
+  emptyListHint: "Nothing in %{name} yet. Long-press the map to add a place.",
+  offline: "Offline — map tiles may be missing.",
+  addAtCenter: "Add a place at the centre of the map",
+  draftPin: "New pin",
+  placesHere: { one: "1 place here", other: "%{count} places here" },
+  thousands: "%{count}k",
+  globe: {
+    label: "Globe",
+    accessibilityHint: "Opens the map",
+    summary: "%{cities} · %{places}",
+    emptyHint: "Tap anywhere on the globe to start exploring.",
+  },
+};

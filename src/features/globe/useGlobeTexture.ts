@@ -1,0 +1,48 @@
+import type { SkImage } from "@shopify/react-native-skia";
+import { useEffect, useMemo, useState } from "react";
+
+import type { Pin } from "@/db/records";
+import { findFirstList } from "@/features/lists/useListAppearance";
+import { computeFillOpacities } from "@/features/map/shading";
+import { useCountryShapes } from "@/features/map/useCountryShapes";
+import { useLists } from "@/state/useLists";
+import { useSetting } from "@/state/useSetting";
+import { NO_LIST_COLOR } from "@/theme/palette";
+
+import { buildCountryPath, drawGlobeTexture } from "./drawGlobeTexture";
+import { selectGlobePins } from "./selectGlobePins";
+
+/** Joins a burst of changes, such as an import, into one drawing. */
+const REDRAW_DELAY_MS = 50;
+
+/** Returns the globe's surface once it is drawn. It is not redrawn while `isActive` is false. */
+export function useGlobeTexture(pins: readonly Pin[], isActive: boolean): SkImage | undefined {
+  const shapes = useCountryShapes();
+  const fillColor = useSetting("countryFillColor");
+  const { listsById } = useLists();
+  const [texture, setTexture] = useState<SkImage>();
+
+  const countryPaths = useMemo(
+    () => shapes && new Map(Array.from(shapes, ([code, shape]) => [code, buildCountryPath(shape)])),
+    [shapes],
+  );
+
+  useEffect(() => {
+    if (!countryPaths || !isActive) return;
+    const timer = setTimeout(() => {
+      const dots = selectGlobePins(pins).map(({ latitude, longitude, listIds }) => ({
+        latitude,
+        longitude,
+        color: findFirstList(listIds, listsById)?.color ?? NO_LIST_COLOR,
+      }));
+      const fillOpacities = computeFillOpacities(pins);
+      setTexture(drawGlobeTexture({ countryPaths, fillColor, fillOpacities, dots }));
+    }, REDRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [countryPaths, isActive, pins, listsById, fillColor]);
+
+  // A texture holds 19 MB outside the JavaScript heap, too much to leave to the garbage collector.
+  useEffect(() => () => texture?.dispose(), [texture]);
+
+  return texture;
+}

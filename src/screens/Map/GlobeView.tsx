@@ -1,0 +1,88 @@
+import { useIsFocused } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
+
+import { Text } from "@/components/Text";
+import type { Pin } from "@/db/records";
+import { Globe } from "@/features/globe/Globe";
+import { SKY_COLORS } from "@/features/globe/globeColors";
+import { useLayoutSize } from "@/features/map/useLayoutSize";
+import { useJournalStats } from "@/features/stats/useJournalStats";
+import type { Coordinate } from "@/lib/coordinates";
+import { translate } from "@/locales/translate";
+import { useRuntime } from "@/state/useRuntime";
+import { SPACING } from "@/theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
+
+import { TOP_BAR_HEIGHT } from "./TopBar";
+
+interface GlobeViewProps {
+  pins: readonly Pin[];
+  listId: string | null;
+}
+
+const COUNTRY_ZOOM = 5;
+/** The caption, and the space below it for the floating button. */
+const FOOTER_HEIGHT = 132;
+
+export function GlobeView({ pins, listId }: GlobeViewProps): ReactElement {
+  const { stores } = useRuntime();
+  const isFocused = useIsFocused();
+  const sky = SKY_COLORS[useTheme().isDark ? "dark" : "light"];
+  const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const [size, updateSize] = useLayoutSize(useWindowDimensions());
+  const [initialCenter] = useState(stores.camera.getState().center);
+  const { countryCount, cityCount, placeCount } = useJournalStats(listId);
+
+  function openFlatMap(coordinate: Coordinate): void {
+    const fitRequest = { coordinates: [coordinate], maxZoom: COUNTRY_ZOOM };
+    stores.map.setState({ mode: "flat", fitRequest });
+  }
+
+  return (
+    <View onLayout={updateSize} style={[styles.view, { paddingTop, backgroundColor: sky.edge }]}>
+      <Svg aria-hidden width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+        <Defs>
+          <RadialGradient id="sky">
+            <Stop offset={0.3} stopColor={sky.center} />
+            <Stop offset={1} stopColor={sky.edge} />
+          </RadialGradient>
+        </Defs>
+        <Rect x="-40%" width="180%" height="100%" fill="url(#sky)" />
+      </Svg>
+      <Globe
+        pins={pins}
+        size={Math.min(size.width * 1.06, size.height - paddingTop - FOOTER_HEIGHT)}
+        initialCenter={initialCenter}
+        isActive={isFocused}
+        onPress={openFlatMap}
+      />
+      <View accessible style={styles.caption}>
+        <Text variant="title" align="center" isTabular>
+          {translate("common.countryCount", { count: countryCount })}
+        </Text>
+        <Text color="textSecondary" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {placeCount === 0
+            ? translate("map.globe.emptyHint")
+            : translate("map.globe.summary", {
+                cities: translate("common.cityCount", { count: cityCount }),
+                places: translate("common.placeCount", { count: placeCount }),
+              })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingBottom: 64,
+  },
+  caption: { gap: 2, marginTop: SPACING.sm, paddingHorizontal: SPACING.screen },
+});

@@ -1,0 +1,58 @@
+import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { useStore } from "zustand";
+
+import { fitCamera } from "@/features/map/fitCamera";
+import type { MapCamera } from "@/features/map/viewport";
+import type { Size } from "@/features/map/worldOutline";
+import type { MapHandle } from "@/services/MapComponents";
+import { useRuntime } from "@/state/useRuntime";
+import { DURATIONS_MS } from "@/theme/tokens";
+
+export interface MainCamera {
+  mapRef: RefObject<MapHandle | null>;
+  /** Where the camera last came to rest. */
+  camera: MapCamera;
+  isReady: boolean;
+  markReady(): void;
+  moveCamera(change: Partial<MapCamera>): void;
+  saveCamera(): void;
+}
+
+// The map was unmounted, or the position was not stored: the next launch opens at an earlier one.
+function ignoreError(): void {}
+
+/** Keeps the main map's camera in its store, and carries out the requests of other screens. */
+export function useMainCamera(paddedSize: Size): MainCamera {
+  const { stores } = useRuntime();
+  const mapRef = useRef<MapHandle>(null);
+  const [isReady, setIsReady] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const camera = useStore(stores.camera);
+  const fitRequest = useStore(stores.map, (state) => state.fitRequest);
+
+  const moveCamera = useCallback(
+    (change: Partial<MapCamera>) => {
+      if (isMotionReduced) mapRef.current?.setCamera(change);
+      else mapRef.current?.animateCamera(change, { duration: DURATIONS_MS.slow });
+    },
+    [isMotionReduced],
+  );
+
+  function saveCamera(): void {
+    mapRef.current
+      ?.getCamera()
+      .then(({ center, zoom = camera.zoom }) => stores.camera.update({ center, zoom }))
+      .catch(ignoreError);
+  }
+
+  useEffect(() => {
+    if (!isReady || !fitRequest) return;
+    // The map is only now coming into view, so there is no position to animate from.
+    const fittedCamera = fitCamera(fitRequest.coordinates, paddedSize, fitRequest.maxZoom);
+    if (fittedCamera) mapRef.current?.setCamera(fittedCamera);
+    stores.map.setState({ fitRequest: null });
+  }, [isReady, fitRequest, paddedSize, stores]);
+
+  return { mapRef, camera, isReady, markReady: () => setIsReady(true), moveCamera, saveCamera };
+}
