@@ -1,0 +1,88 @@
+import type { Page } from "@playwright/test";
+
+import { captureScreenshot } from "../support/captureScreenshot";
+import { getMainMap, longPressMap, moveCamera } from "../support/map";
+import { openApp, runDevCommand } from "../support/preview";
+import { expect, test } from "../support/test";
+
+const WESTERN_EUROPE = { latitude: 49, longitude: 4.5 };
+const PARIS = { latitude: 48.8566, longitude: 2.3522 };
+const CASCAIS = { latitude: 38.7, longitude: -9.42 };
+
+// The globe stays still, so that every run captures the same side.
+test.use({ contextOptions: { reducedMotion: "reduce" } });
+
+async function showGlobe(page: Page): Promise<void> {
+  await page.getByRole("button", { name: "Show globe" }).click();
+  await expect(page.getByRole("button", { name: "Globe", exact: true })).toHaveAttribute(
+    "aria-busy",
+    "false",
+  );
+}
+
+test("the map and the globe", async ({ page }) => {
+  await openApp(page);
+  await captureScreenshot(page, "map-empty");
+  await showGlobe(page);
+  await captureScreenshot(page, "globe-empty");
+  await page.getByRole("button", { name: "Show map" }).click();
+
+  await runDevCommand(page, "loadSampleJournal");
+  await moveCamera(getMainMap(page), WESTERN_EUROPE, 4);
+  await captureScreenshot(page, "map");
+  await showGlobe(page);
+  await captureScreenshot(page, "globe");
+  await page.getByRole("radio", { name: "Nature" }).click();
+  await captureScreenshot(page, "globe-filtered");
+  await page.getByRole("button", { name: "Show map" }).click();
+  await captureScreenshot(page, "map-filtered");
+
+  await runDevCommand(page, "createList", { name: "Bookshops", color: "#D1477F" });
+  await page.getByRole("radio", { name: "Bookshops" }).click();
+  await captureScreenshot(page, "map-empty-list");
+  await page.getByRole("radio", { name: "All" }).click();
+
+  await moveCamera(getMainMap(page), PARIS, 12);
+  await captureScreenshot(page, "map-city");
+});
+
+test("the map with a new pin", async ({ page }) => {
+  await openApp(page);
+  await longPressMap(page, CASCAIS, 8);
+  await expect(page.getByTestId("draft-marker")).toBeVisible();
+  await captureScreenshot(page, "map-new-pin");
+});
+
+test("the map with a large journal", async ({ page }) => {
+  await openApp(page);
+  await runDevCommand(page, "loadLargeJournal", 1500);
+  await runDevCommand(page, "goOffline");
+  await moveCamera(getMainMap(page), WESTERN_EUROPE, 4);
+  await captureScreenshot(page, "map-clustered-offline");
+  await showGlobe(page);
+  await captureScreenshot(page, "globe-large-journal");
+});
+
+test("the map on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await runDevCommand(page, "goOffline");
+  await captureScreenshot(page, "map-empty-offline-small");
+
+  const titles = [
+    "Café de Flore",
+    "朝のクロワッサンとコーヒー",
+    "مقهى على ضفاف السين",
+    "A long lunch ".repeat(9),
+  ];
+  await runDevCommand(
+    page,
+    "createPlaces",
+    titles.map((title) => ({ title, countryCode: "FR", city: "Paris" })),
+  );
+  await page.getByRole("button", { name: "4 places here" }).click();
+  await captureScreenshot(page, "map-places-here-small");
+  await page.getByRole("button", { name: "Close" }).click();
+  await showGlobe(page);
+  await captureScreenshot(page, "globe-small");
+});
