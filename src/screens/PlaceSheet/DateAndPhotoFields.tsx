@@ -1,0 +1,84 @@
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { useState, type ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { PhotoField } from "@/features/photos/PhotoField";
+import { formatLongDate, type CalendarDate } from "@/lib/calendarDate";
+import { isSameCoordinate, type Coordinate } from "@/lib/coordinates";
+import { translate } from "@/locales/translate";
+import type { PlaceValues } from "@/state/draftSchema";
+import { useRuntime } from "@/state/useRuntime";
+import { SPACING } from "@/theme/tokens";
+
+import { SuggestionChip } from "./SuggestionChip";
+import { VisitDateField } from "./VisitDateField";
+
+export type DateAndPhotoFieldsProps = {
+  isNewPlace: boolean;
+  onPhotoLoadingChange: (isLoading: boolean) => void;
+};
+
+type PhotoDetails = { visitDate: CalendarDate | null; coordinate: Coordinate | null };
+
+const MIN_FIELD_WIDTH = 132;
+
+/** The two fields side by side, and one-tap offers from the previous place and the picked photo. */
+export function DateAndPhotoFields({
+  isNewPlace,
+  onPhotoLoadingChange,
+}: DateAndPhotoFieldsProps): ReactElement {
+  const { stores } = useRuntime();
+  const { fontScale } = useWindowDimensions();
+  const { field: visitedAt } = useController<PlaceValues, "visitedAt">({ name: "visitedAt" });
+  const { field: coordinate } = useController<PlaceValues, "coordinate">({ name: "coordinate" });
+  const { field: photo } = useController<PlaceValues, "photo">({ name: "photo" });
+  const [photoDetails, setPhotoDetails] = useState<PhotoDetails>();
+  const [previousDate] = useState(isNewPlace ? stores.draft.getState().previousVisitDate : null);
+
+  const offeredDate = photoDetails?.visitDate ?? previousDate;
+  const offeredDateKey = photoDetails?.visitDate ? "photoDate" : "previousDate";
+  const offeredCoordinate = photoDetails?.coordinate;
+  const fieldStyle = { flex: 1, minWidth: MIN_FIELD_WIDTH * fontScale };
+
+  return (
+    <View>
+      <View style={styles.fields}>
+        <VisitDateField value={visitedAt.value} onChange={visitedAt.onChange} style={fieldStyle} />
+        <PhotoField
+          value={photo.value}
+          onChange={(pickedPhoto, details) => {
+            photo.onChange(pickedPhoto);
+            setPhotoDetails(details);
+          }}
+          onBusyChange={onPhotoLoadingChange}
+          style={fieldStyle}
+        />
+      </View>
+      <View style={styles.suggestions}>
+        {offeredDate !== null && offeredDate !== visitedAt.value && (
+          <SuggestionChip
+            icon={CalendarClock}
+            label={translate(`placeSheet.suggestions.${offeredDateKey}`, {
+              date: formatLongDate(offeredDate),
+            })}
+            onPress={() => visitedAt.onChange(offeredDate)}
+          />
+        )}
+        {offeredCoordinate && !isSameCoordinate(offeredCoordinate, coordinate.value) && (
+          <SuggestionChip
+            icon={MapPin}
+            label={translate("placeSheet.suggestions.photoLocation")}
+            onPress={() => coordinate.onChange(offeredCoordinate)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  suggestions: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+});
