@@ -18,7 +18,8 @@ export function useAddressLookup(coordinate: Coordinate, savedPlace?: Place): Ad
   const [reply, setReply] = useState<{ coordinate: Coordinate; lookup: AddressLookup }>();
   const { latitude, longitude } = coordinate;
 
-  const repliedLookup = reply && isSameCoordinate(reply.coordinate, coordinate) ? reply.lookup : null;
+  const repliedLookup =
+    reply && isSameCoordinate(reply.coordinate, coordinate) ? reply.lookup : null;
   const knownLookup = readSavedAddress(savedPlace, coordinate) ?? repliedLookup;
   const isResolved = knownLookup?.status === "resolved";
 

@@ -62,6 +62,11 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
     boxShadow: shadows.raised,
   },
   content: { gap: spacing.sm, paddingTop: spacing.xl, paddingHorizontal: spacing.lg },
-  actions: { flexDirection: "row", justifyContent: "flex-end", gap: spacing.md, padding: spacing.lg },
+  actions: {
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
   confirm: { flexShrink: 1 },
 }));

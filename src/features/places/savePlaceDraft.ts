@@ -1,3 +1,5 @@
+import type { Journal } from "@/db/createJournal";
+import type { PlaceChanges } from "@/db/createPlaceRepository";
 import type { Place } from "@/db/records";
 import { toAddressFields, type AddressLookup } from "@/features/geocoding/useAddressLookup";
 import { commitPlacePhoto } from "@/features/photos/commitPlacePhoto";
@@ -23,6 +25,15 @@ export function saveNewPlace(runtime: Runtime, values: PlaceValues, lookup: Addr
   return place;
 }
 
+/** Deletes a place that was just created. Its photo keeps its files, as a photo of the draft. */
+export function revertToDraft({ journal, stores }: Runtime, place: Place, draft: PlaceDraft): void {
+  journal.transact(() => {
+    journal.places.remove(place.id);
+    if (place.photoId !== null) journal.photos.remove([place.photoId]);
+  });
+  updateDraftState(stores, { draft });
+}
+
 /**
  * Applies only the changed fields to `current`, which sync may have updated since the sheet opened.
  * A deleted place is revived.
@@ -38,10 +49,17 @@ export function saveEditedPlace(
   const { journal } = runtime;
   const { coordinate, photo, ...fields } = pickChangedValues(draft);
   const position = coordinate && { ...coordinate, ...toAddressFields(lookup) };
-  const changes = { ...fields, ...position, deletedAt: null };
+  const changes = { ...buildRevivalChanges(journal, current), ...fields, ...position };
   if (photo === undefined) return journal.places.update(current.id, changes);
 
   return commitPlacePhoto(runtime, { photo, previousPhotoId: current.photoId }, (photoId) =>
     journal.places.update(current.id, { ...changes, photoId }),
   );
+}
+
+function buildRevivalChanges(journal: Journal, { deletedAt, photoId }: Place): PlaceChanges {
+  if (deletedAt === null) return {};
+  // Deleting a place releases its photo.
+  const hasPhoto = photoId !== null && journal.photos.findById(photoId) !== undefined;
+  return { deletedAt: null, photoId: hasPhoto ? photoId : null };
 }

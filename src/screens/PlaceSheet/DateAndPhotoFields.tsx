@@ -5,8 +5,9 @@ import { useController } from "react-hook-form";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { PhotoField } from "@/features/photos/PhotoField";
-import { formatLongDate, type CalendarDate } from "@/lib/calendarDate";
-import { isSameCoordinate, type Coordinate } from "@/lib/coordinates";
+import type { PhotoSuggestions } from "@/features/photos/pickPhoto";
+import { formatLongDate } from "@/lib/calendarDate";
+import { isSameCoordinate } from "@/lib/coordinates";
 import { translate } from "@/locales/translate";
 import type { PlaceValues } from "@/state/draftSchema";
 import { useRuntime } from "@/state/useRuntime";
@@ -20,8 +21,6 @@ export type DateAndPhotoFieldsProps = {
   onPhotoLoadingChange: (isLoading: boolean) => void;
 };
 
-type PhotoDetails = { visitDate: CalendarDate | null; coordinate: Coordinate | null };
-
 const MIN_FIELD_WIDTH = 132;
 
 /** The two fields side by side, and one-tap offers from the previous place and the picked photo. */
@@ -34,12 +33,12 @@ export function DateAndPhotoFields({
   const { field: visitedAt } = useController<PlaceValues, "visitedAt">({ name: "visitedAt" });
   const { field: coordinate } = useController<PlaceValues, "coordinate">({ name: "coordinate" });
   const { field: photo } = useController<PlaceValues, "photo">({ name: "photo" });
-  const [photoDetails, setPhotoDetails] = useState<PhotoDetails>();
+  const [photoSuggestions, setPhotoSuggestions] = useState<PhotoSuggestions>();
   const [previousDate] = useState(isNewPlace ? stores.draft.getState().previousVisitDate : null);
 
-  const offeredDate = photoDetails?.visitDate ?? previousDate;
-  const offeredDateKey = photoDetails?.visitDate ? "photoDate" : "previousDate";
-  const offeredCoordinate = photoDetails?.coordinate;
+  const offeredDate = photoSuggestions?.visitDate ?? previousDate;
+  const offeredDateKey = photoSuggestions?.visitDate ? "photoDate" : "previousDate";
+  const offeredCoordinate = photoSuggestions?.coordinate;
   const fieldStyle = { flex: 1, minWidth: MIN_FIELD_WIDTH * fontScale };
 
   return (
@@ -48,9 +47,9 @@ export function DateAndPhotoFields({
         <VisitDateField value={visitedAt.value} onChange={visitedAt.onChange} style={fieldStyle} />
         <PhotoField
           value={photo.value}
-          onChange={(pickedPhoto, details) => {
+          onChange={(pickedPhoto, suggestions) => {
             photo.onChange(pickedPhoto);
-            setPhotoDetails(details);
+            setPhotoSuggestions(suggestions);
           }}
           onBusyChange={onPhotoLoadingChange}
           style={fieldStyle}

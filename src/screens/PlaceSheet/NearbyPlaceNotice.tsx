@@ -19,7 +19,8 @@ export function NearbyPlaceNotice({
   const { stores } = useRuntime();
   // Read once per position, so that saving does not announce the new place as its own neighbour.
   const nearbyPin = useMemo(
-    () => findNearbyPin(stores.pins.getState().pins.values(), { latitude, longitude }, editedPlaceId),
+    () =>
+      findNearbyPin(stores.pins.getState().pins.values(), { latitude, longitude }, editedPlaceId),
     [stores, latitude, longitude, editedPlaceId],
   );
   const place = usePlace(nearbyPin?.id ?? "");

@@ -4,8 +4,7 @@ import { useSnackbar } from "@/components/useSnackbar";
 import type { Place } from "@/db/records";
 import type { AddressLookup } from "@/features/geocoding/useAddressLookup";
 import { describeNewPlace } from "@/features/places/describeNewPlace";
-import { updateDraftState } from "@/features/places/placeDraft";
-import { saveEditedPlace, saveNewPlace } from "@/features/places/savePlaceDraft";
+import { revertToDraft, saveEditedPlace, saveNewPlace } from "@/features/places/savePlaceDraft";
 import { openDraft } from "@/features/places/useDraftRestore";
 import { useUndoAction } from "@/features/places/useUndoAction";
 import { usePremiumGate } from "@/features/premium/usePremiumGate";
@@ -30,8 +29,7 @@ export function useSavePlace(onSaved: () => void): PlaceSaver {
   const isLockedRef = useRef(false);
 
   function reopenAsDraft(place: Place, draft: PlaceDraft): void {
-    journal.places.remove(place.id);
-    updateDraftState(stores, { draft });
+    revertToDraft(runtime, place, draft);
     openDraft(draft);
   }
 

@@ -1,9 +1,12 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 
+import { useDraftRestore } from "@/features/places/useDraftRestore";
+
 import { TabBar, TABS } from "./TabBar";
 
 export function TabsLayout(): ReactElement {
+  useDraftRestore();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ routeName }) => (
