@@ -11,7 +11,7 @@ export interface SimulatedAsset extends LibraryAsset {
   exifTime: string | null;
   location: RawLocation | null;
   /** Makes reading the image fail or never finish. */
-  fault?: "error" | "hang";
+  fault?: "error" | "storageFull" | "hang";
 }
 
 export interface SimulatedLibraryState {
@@ -62,6 +62,7 @@ export function createSimulatedLibrary(
   async function openAsset(assetId: string): Promise<SimulatedAsset> {
     const asset = getAsset(assetId);
     if (asset.fault === "error") throw new Error(`Reading asset ${assetId} failed`);
+    if (asset.fault === "storageFull") throw new Error(`Downloading asset ${assetId} failed: ENOSPC`);
     return asset.fault === "hang" ? new Promise(() => {}) : asset;
   }
 

@@ -51,6 +51,7 @@ export const photos = {
   },
   footer: {
     addTo: "Add to",
+    newList: "New list",
     select: "Select photos to import",
     import: { one: "Import 1 photo", other: "Import %{count} photos" },
     usage: "%{count} of %{limit} free places used",
@@ -74,7 +75,7 @@ export const photos = {
     failedHint: "A photo kept in the cloud needs a connection.",
     remaining: "%{count} not imported yet",
     citiesPending: "City names will fill in by themselves once they can be looked up.",
-    cancelled: { title: "Import cancelled", message: "The places added so far are kept." },
+    cancelled: "You cancelled the import. Nothing was lost.",
     storageFull: {
       title: "Your phone is full",
       message: "Nothing was lost. Free up some space, then try again.",
@@ -85,6 +86,7 @@ export const photos = {
     },
     showOnMap: "Show on map",
     retry: { one: "Try 1 photo again", other: "Try %{count} photos again" },
+    resume: { one: "Import the last photo", other: "Import the other %{count} photos" },
     importMore: "Import more photos",
   },
 };

@@ -20,6 +20,8 @@ export interface PhotoSelection {
   deselect(assets: readonly LibraryAsset[]): void;
   /** False for an asset known to have no location. */
   isSelectable(asset: LibraryAsset): boolean;
+  /** True when `assets` has selectable assets and they are all selected. */
+  isFullySelected(assets: readonly LibraryAsset[]): boolean;
 }
 
 export function createPhotoSelection(
@@ -61,6 +63,12 @@ export function createPhotoSelection(
   return {
     store,
     isSelectable,
+    isFullySelected(assets) {
+      const isSelected = ({ id }: LibraryAsset) => store.getState().selectedAssets.has(id);
+      return (
+        assets.every((asset) => isSelected(asset) || !isSelectable(asset)) && assets.some(isSelected)
+      );
+    },
     async select(assets) {
       await locations.load(assets.map(({ id }) => id));
       const { selectedAssets } = store.getState();

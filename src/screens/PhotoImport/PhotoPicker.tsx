@@ -1,0 +1,98 @@
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import type { LocationLoader } from "@/features/photos/import/createLocationLoader";
+import { createPhotoSelection } from "@/features/photos/import/createPhotoSelection";
+import { groupAssetsByMonth } from "@/features/photos/import/groupAssetsByMonth";
+import { usePremiumGate } from "@/features/premium/usePremiumGate";
+import { translate } from "@/locales/translate";
+import type { LibraryAsset } from "@/services/PhotoLibrary";
+import { useRuntime } from "@/state/useRuntime";
+import { SPACING } from "@/theme/tokens";
+
+import { ImportLayout } from "./ImportLayout";
+import { PhotoGrid } from "./PhotoGrid";
+import { PickerFooter } from "./PickerFooter";
+import type { LibraryAssets } from "./useLibraryAssets";
+
+interface PhotoPickerProps {
+  library: LibraryAssets;
+  locations: LocationLoader;
+  listId: string;
+  onListChange: (listId: string) => void;
+  /** Given while access is limited. */
+  onSelectMore?: () => void;
+  onImport: (assets: readonly LibraryAsset[]) => void;
+}
+
+export function PhotoPicker({
+  library,
+  locations,
+  listId,
+  onListChange,
+  onSelectMore,
+  onImport,
+}: PhotoPickerProps): ReactElement {
+  const runtime = useRuntime();
+  const gate = usePremiumGate();
+  const selection = useMemo(
+    () => createPhotoSelection(runtime, locations, gate),
+    [runtime, locations, gate],
+  );
+  const { selectedAssets } = useStore(selection.store);
+  const months = useMemo(() => groupAssetsByMonth(library.assets), [library.assets]);
+
+  /** A fully selected month includes its photos without a location, so the summary counts them. */
+  function importSelection(): void {
+    const skippedAssets = months
+      .filter(({ assets }) => selection.isFullySelected(assets))
+      .flatMap(({ assets }) => assets.filter(({ id }) => !selectedAssets.has(id)));
+    onImport([...selectedAssets.values(), ...skippedAssets]);
+  }
+
+  return (
+    <ImportLayout
+      isScrollable={false}
+      actions={
+        selectedAssets.size > 0 && (
+          <Button
+            variant="text"
+            label={translate("common.clear")}
+            onPress={() => selection.deselect([...selectedAssets.values()])}
+          />
+        )
+      }
+      footer={
+        <PickerFooter
+          selectedCount={selectedAssets.size}
+          listId={listId}
+          onListChange={onListChange}
+          onImport={importSelection}
+        />
+      }
+    >
+      <PhotoGrid
+        months={months}
+        isComplete={library.status === "complete"}
+        locations={locations}
+        selection={selection}
+        header={
+          onSelectMore && (
+            <Banner
+              message={translate("photos.limited.message")}
+              action={{ label: translate("photos.limited.action"), onPress: onSelectMore }}
+              style={styles.banner}
+            />
+          )
+        }
+      />
+    </ImportLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.screen, marginVertical: SPACING.xs },
+});
