@@ -62,7 +62,8 @@ export function createSimulatedLibrary(
   async function openAsset(assetId: string): Promise<SimulatedAsset> {
     const asset = getAsset(assetId);
     if (asset.fault === "error") throw new Error(`Reading asset ${assetId} failed`);
-    if (asset.fault === "storageFull") throw new Error(`Downloading asset ${assetId} failed: ENOSPC`);
+    if (asset.fault === "storageFull")
+      throw new Error(`Downloading asset ${assetId} failed: ENOSPC`);
     return asset.fault === "hang" ? new Promise(() => {}) : asset;
   }
 

@@ -13,7 +13,12 @@ interface ImportMessageProps {
 }
 
 /** The centred body of the steps before and after the picker. */
-export function ImportMessage({ picture, title, message, children }: ImportMessageProps): ReactElement {
+export function ImportMessage({
+  picture,
+  title,
+  message,
+  children,
+}: ImportMessageProps): ReactElement {
   useAnnouncement(title);
 
   return (

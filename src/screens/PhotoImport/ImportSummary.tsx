@@ -55,9 +55,17 @@ export function ImportSummary({
         <Button label={translate("common.done")} onPress={router.back} />
       )}
       {retryCount > 0 ? (
-        <Button variant="text" label={translate(retryKey, { count: retryCount })} onPress={onRetry} />
+        <Button
+          variant="text"
+          label={translate(retryKey, { count: retryCount })}
+          onPress={onRetry}
+        />
       ) : (
-        <Button variant="text" label={translate("photos.summary.importMore")} onPress={onImportMore} />
+        <Button
+          variant="text"
+          label={translate("photos.summary.importMore")}
+          onPress={onImportMore}
+        />
       )}
     </>
   );

@@ -25,7 +25,8 @@ export function MonthHeader({ month, isComplete, selection }: MonthHeaderProps):
   // The list recycles this component, so the state names the month that it belongs to.
   const [loadingMonth, setLoadingMonth] = useState<AssetMonth | null>(null);
 
-  const title = startTime === null ? translate("photos.grid.undated") : format(startTime, "MMMM yyyy");
+  const title =
+    startTime === null ? translate("photos.grid.undated") : format(startTime, "MMMM yyyy");
   const action = translate(isFullySelected ? "photos.grid.deselectAll" : "photos.grid.selectAll");
 
   async function toggleMonth(): Promise<void> {

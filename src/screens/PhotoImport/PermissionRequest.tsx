@@ -22,7 +22,9 @@ const ASSURANCES = [
 
 export function PermissionRequest({ onContinue }: { onContinue: () => void }): ReactElement {
   return (
-    <ImportLayout footer={<Button label={translate("photos.request.action")} onPress={onContinue} />}>
+    <ImportLayout
+      footer={<Button label={translate("photos.request.action")} onPress={onContinue} />}
+    >
       <ImportMessage
         picture={
           <PhotoFan size={124}>

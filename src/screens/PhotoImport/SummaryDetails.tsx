@@ -48,7 +48,9 @@ export function SummaryDetails({ result }: { result: ImportResult }): ReactEleme
           ))}
         </Card>
       )}
-      {hasPendingCities && <Banner icon={Clock} message={translate("photos.summary.citiesPending")} />}
+      {hasPendingCities && (
+        <Banner icon={Clock} message={translate("photos.summary.citiesPending")} />
+      )}
     </>
   );
 }

@@ -32,7 +32,10 @@ export function useImportRun(listId: string): ImportRun {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function runImport(assets: readonly LibraryAsset[], previous?: ImportResult): Promise<void> {
+  async function runImport(
+    assets: readonly LibraryAsset[],
+    previous?: ImportResult,
+  ): Promise<void> {
     // A second tap can arrive before the progress replaces the button.
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
@@ -44,7 +47,11 @@ export function useImportRun(listId: string): ImportRun {
     const result = await importPhotos(runtime, { assets, listIds: [listId], signal, onProgress });
 
     setState({ phase: "locating", assets, processedCount: assets.length });
-    await waitForCities(runtime, result.places.map(({ id }) => id), signal);
+    await waitForCities(
+      runtime,
+      result.places.map(({ id }) => id),
+      signal,
+    );
 
     controllerRef.current = null;
     if (result.places.length > 0) playSaveHaptic();

@@ -66,13 +66,16 @@ export function createPhotoSelection(
     isFullySelected(assets) {
       const isSelected = ({ id }: LibraryAsset) => store.getState().selectedAssets.has(id);
       return (
-        assets.every((asset) => isSelected(asset) || !isSelectable(asset)) && assets.some(isSelected)
+        assets.every((asset) => isSelected(asset) || !isSelectable(asset)) &&
+        assets.some(isSelected)
       );
     },
     async select(assets) {
       await locations.load(assets.map(({ id }) => id));
       const { selectedAssets } = store.getState();
-      const additions = assets.filter((asset) => isSelectable(asset) && !selectedAssets.has(asset.id));
+      const additions = assets.filter(
+        (asset) => isSelectable(asset) && !selectedAssets.has(asset.id),
+      );
       const assetsOverLimit = findAssetsOverLimit(additions);
       addAssets(additions.filter((asset) => !assetsOverLimit.has(asset)));
       if (assetsOverLimit.size > 0 && (await gate.ensurePremium("places"))) {

@@ -35,7 +35,10 @@ export interface ImportResult {
  * Creates a place for each asset, one at a time because a decoded photo can take 200 MB.
  * Files are written before records, so a kill leaves only files, which `cleanUpPhotos` removes.
  */
-export async function importPhotos(runtime: Runtime, options: ImportOptions): Promise<ImportResult> {
+export async function importPhotos(
+  runtime: Runtime,
+  options: ImportOptions,
+): Promise<ImportResult> {
   const { journal, services, stores } = runtime;
   const { listIds, signal, onProgress } = options;
   const assets = [...new Map(options.assets.map((asset) => [asset.id, asset])).values()];
@@ -96,7 +99,10 @@ export async function importPhotos(runtime: Runtime, options: ImportOptions): Pr
       result.places.push(...places);
     } catch (error) {
       entries.forEach(discardPreparation);
-      recordFailure(error, entries.map(({ asset }) => asset));
+      recordFailure(
+        error,
+        entries.map(({ asset }) => asset),
+      );
     }
   }
 
