@@ -38,15 +38,15 @@ export function countPendingChanges(database: Database): number {
 /** Records that the server holds these versions; `changeTag` is that of the page they came in. */
 export function markSynced(
   database: Database,
-  entity: SyncEntity,
-  ids: readonly string[],
+  keys: readonly RecordKey[],
   changeTag: string | null,
 ): void {
-  if (ids.length === 0) return;
+  if (keys.length === 0) return;
+  const pairs = JSON.stringify(keys.map(({ entity, id }) => [entity, id]));
   // Without a WHERE clause, SQLite would parse ON CONFLICT as a join constraint.
   database.run(sql`
     insert into ${syncRecordsTable} (entity, record_id, change_tag, pending)
-    select ${entity}, value, ${changeTag}, 0 from json_each(${JSON.stringify(ids)}) where true
+    select value ->> 0, value ->> 1, ${changeTag}, 0 from json_each(${pairs}) where true
     on conflict (entity, record_id) do update
     set pending = 0, rejection_reason = null, change_tag = coalesce(excluded.change_tag, change_tag)
   `);
@@ -69,13 +69,6 @@ export function clearRejections(database: Database): void {
     .update(syncRecordsTable)
     .set({ rejectionReason: null })
     .where(and(isPending, isNotNull(syncRecordsTable.rejectionReason)))
-    .run();
-}
-
-export function deleteSyncRecord(database: Database, { entity, id }: RecordKey): void {
-  database
-    .delete(syncRecordsTable)
-    .where(and(eq(syncRecordsTable.entity, entity), eq(syncRecordsTable.recordId, id)))
     .run();
 }
 

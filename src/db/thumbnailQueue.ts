@@ -1,19 +1,22 @@
-import { and, eq, exists, isNotNull, isNull, notExists, sql } from "drizzle-orm";
+import { and, eq, exists, isNotNull, isNull, notExists, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { Database } from "./Database";
 import { isLivePlace } from "./placeColumns";
 import type { PhotoRef } from "./records";
 import { photosTable, placesTable, syncRecordsTable } from "./schema";
 
+function selectLivePlace(database: Database): SQLWrapper {
+  return database
+    .select({ id: placesTable.id })
+    .from(placesTable)
+    .where(and(eq(placesTable.photoId, photosTable.id), isLivePlace));
+}
+
 /** Returns the photos of live places that are in `state` and whose record the server holds. */
 export function findTransferablePhotoIds(
   database: Database,
   state: Exclude<PhotoRef["thumbnailState"], "synced">,
 ): string[] {
-  const livePlace = database
-    .select({ id: placesTable.id })
-    .from(placesTable)
-    .where(and(eq(placesTable.photoId, photosTable.id), isLivePlace));
   const pendingRecord = database
     .select({ id: syncRecordsTable.recordId })
     .from(syncRecordsTable)
@@ -27,7 +30,7 @@ export function findTransferablePhotoIds(
   return database
     .select({ id: photosTable.id })
     .from(photosTable)
-    .where(and(eq(photosTable.thumbnailState, state), exists(livePlace), notExists(pendingRecord)))
+    .where(and(eq(photosTable.thumbnailState, state), exists(selectLivePlace(database)), notExists(pendingRecord)))
     .all()
     .map(({ id }) => id);
 }
@@ -39,6 +42,16 @@ export function findDanglingPhotoIds(database: Database): string[] {
     .from(placesTable)
     .leftJoin(photosTable, eq(photosTable.id, placesTable.photoId))
     .where(and(isNotNull(placesTable.photoId), isLivePlace, isNull(photosTable.id)))
+    .all()
+    .map(({ id }) => id);
+}
+
+/** Returns the photos that have neither a file on this phone nor a live place. */
+export function findUnreferencedRemotePhotoIds(database: Database): string[] {
+  return database
+    .select({ id: photosTable.id })
+    .from(photosTable)
+    .where(and(eq(photosTable.thumbnailState, "pendingDownload"), notExists(selectLivePlace(database))))
     .all()
     .map(({ id }) => id);
 }

@@ -1,5 +1,13 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
 
-export function SyncProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+import { useRuntime } from "@/state/useRuntime";
+
+import { createSyncController } from "./createSyncController";
+import { SyncControllerContext } from "./useSync";
+
+export function SyncProvider({ children }: PropsWithChildren): ReactElement {
+  const runtime = useRuntime();
+  const controller = useMemo(() => createSyncController(runtime), [runtime]);
+  useEffect(() => controller.start(), [controller]);
+  return <SyncControllerContext value={controller}>{children}</SyncControllerContext>;
 }
