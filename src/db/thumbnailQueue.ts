@@ -30,7 +30,13 @@ export function findTransferablePhotoIds(
   return database
     .select({ id: photosTable.id })
     .from(photosTable)
-    .where(and(eq(photosTable.thumbnailState, state), exists(selectLivePlace(database)), notExists(pendingRecord)))
+    .where(
+      and(
+        eq(photosTable.thumbnailState, state),
+        exists(selectLivePlace(database)),
+        notExists(pendingRecord),
+      ),
+    )
     .all()
     .map(({ id }) => id);
 }
@@ -51,7 +57,9 @@ export function findUnreferencedRemotePhotoIds(database: Database): string[] {
   return database
     .select({ id: photosTable.id })
     .from(photosTable)
-    .where(and(eq(photosTable.thumbnailState, "pendingDownload"), notExists(selectLivePlace(database))))
+    .where(
+      and(eq(photosTable.thumbnailState, "pendingDownload"), notExists(selectLivePlace(database))),
+    )
     .all()
     .map(({ id }) => id);
 }

@@ -57,7 +57,10 @@ export function createThumbnailQueue(context: SyncContext): ThumbnailQueue {
     },
     getNextRetryTime() {
       if (retries.size === 0) return null;
-      return [...retries.values()].reduce((time, retry) => Math.min(time, retry.retryTime), Infinity);
+      return [...retries.values()].reduce(
+        (time, retry) => Math.min(time, retry.retryTime),
+        Infinity,
+      );
     },
     resetBackoff: () => retries.clear(),
   };

@@ -116,7 +116,10 @@ function mergeVersions<Row extends Version>(
     if (!isSameRow(local, merged)) changes.push({ local, merged });
   }
 
-  table.write(changes.map(({ merged }) => merged), { isPending: false });
+  table.write(
+    changes.map(({ merged }) => merged),
+    { isPending: false },
+  );
   markSynced(journal.database, syncedKeys, changeTag);
   return changes;
 }

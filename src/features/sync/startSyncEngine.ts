@@ -88,7 +88,8 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     await thumbnails.drain(() => isRunQueued);
 
     reportStatus({ failure: null });
-    if (stores.sync.getState().failureCount > 0) saveBackoff({ failureCount: 0, nextRetryAt: null });
+    if (stores.sync.getState().failureCount > 0)
+      saveBackoff({ failureCount: 0, nextRetryAt: null });
     scheduleRetry(thumbnails.getNextRetryTime());
   }
 

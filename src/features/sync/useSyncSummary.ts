@@ -48,11 +48,17 @@ export function useSyncSummary(): SyncSummary {
   const condition = selectCondition(status, backlog, isOnline);
   const count = condition === "rejected" ? backlog.rejectedRecords.length : backlog.pendingCount;
   const isWaitingOffline = condition === "offline" && count > 0;
-  const headline = translate(`sync.headlines.${isWaitingOffline ? "waiting" : condition}`, { count });
+  const headline = translate(`sync.headlines.${isWaitingOffline ? "waiting" : condition}`, {
+    count,
+  });
   return { ...status, ...backlog, condition, headline };
 }
 
-function selectCondition(status: SyncStatus, backlog: SyncBacklog, isOnline: boolean): SyncCondition {
+function selectCondition(
+  status: SyncStatus,
+  backlog: SyncBacklog,
+  isOnline: boolean,
+): SyncCondition {
   if (status.session !== "signedIn") return status.session;
   if (!isOnline) return "offline";
   if (status.progress) return "syncing";

@@ -31,7 +31,10 @@ export function RejectedRecordsCard({ records }: { records: RejectedRecord[] }):
         />
       ))}
       {hiddenCount > 0 && (
-        <Row titleColor="textMuted" title={translate("sync.rejected.more", { count: hiddenCount })} />
+        <Row
+          titleColor="textMuted"
+          title={translate("sync.rejected.more", { count: hiddenCount })}
+        />
       )}
     </Card>
   );

@@ -1,5 +1,5 @@
 import LogOut from "lucide-react-native/icons/log-out";
-import Trash from "lucide-react-native/icons/trash";
+import Trash from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
 
 import { Card } from "@/components/Card";
