@@ -1,5 +1,6 @@
 import type { StreetView } from "@/services/StreetView";
 
+/** Finds no panorama; a test that needs one replaces `findPanorama`. */
 export function createFakeStreetView(): StreetView {
-  return {};
+  return { findPanorama: async () => null };
 }

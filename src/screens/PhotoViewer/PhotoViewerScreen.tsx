@@ -1,5 +1,60 @@
-import type { ReactNode } from "react";
+import { Image } from "expo-image";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import X from "lucide-react-native/icons/x";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { fitContainer, ResumableZoom } from "react-native-zoom-toolkit";
 
-export function PhotoViewerScreen(): ReactNode {
-  return null;
+import { IconButton } from "@/components/IconButton";
+import { useOriginalPhoto } from "@/features/photos/useOriginalPhoto";
+import { usePlace } from "@/features/places/usePlace";
+import { translate } from "@/locales/translate";
+import { SPACING } from "@/theme/tokens";
+
+const MAX_SCALE = 5;
+
+export function PhotoViewerScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const place = usePlace(id);
+  const { uri, thumbnailUri, handleError } = useOriginalPhoto(place?.photoId ?? null);
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [aspectRatio, setAspectRatio] = useState(1);
+
+  if (!place || !uri) return <Redirect href={`/place/${id}`} />;
+
+  return (
+    <GestureHandlerRootView style={styles.screen}>
+      <StatusBar style="light" />
+      <ResumableZoom maxScale={MAX_SCALE} extendGestures>
+        <Image
+          accessible
+          accessibilityLabel={translate("placeDetail.photoOf", { title: place.title })}
+          source={uri}
+          placeholder={thumbnailUri}
+          contentFit="contain"
+          placeholderContentFit="contain"
+          allowDownscaling={false}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onError={handleError}
+          style={fitContainer(aspectRatio, windowSize)}
+        />
+      </ResumableZoom>
+      <IconButton
+        icon={X}
+        variant="floating"
+        label={translate("common.close")}
+        onPress={router.back}
+        style={[styles.closeButton, { top: insets.top + SPACING.sm }]}
+      />
+    </GestureHandlerRootView>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: "black" },
+  closeButton: { position: "absolute", left: SPACING.lg },
+});

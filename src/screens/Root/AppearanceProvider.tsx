@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance, useColorScheme } from "react-native";
 
 import { useSetting } from "@/state/useSetting";
 import { ThemeProvider } from "@/theme/ThemeProvider";
@@ -12,6 +12,11 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   const appearance = useSetting("appearance");
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = appearance === "system" ? systemScheme : appearance;
+
+  // The keyboard and the system's pickers follow the native appearance, not the theme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(THEMES[colorScheme].colors.background);

@@ -23,6 +23,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="place/new" options={SHEET} />
       <Stack.Screen name="place/[id]/edit" options={SHEET} />
+      <Stack.Screen name="place/[id]/street-view" options={SHEET} />
       <Stack.Screen name="list-editor" options={SHEET} />
       <Stack.Screen name="place/[id]/move" options={FULL_SCREEN} />
       <Stack.Screen name="place/[id]/photo" options={{ ...FULL_SCREEN, animation: "fade" }} />

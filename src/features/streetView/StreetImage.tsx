@@ -1,0 +1,69 @@
+import { Image } from "expo-image";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/Text";
+import { translate } from "@/locales/translate";
+import { STREET_IMAGE_SIZE } from "@/services/StreetView";
+import { createStyles } from "@/theme/createStyles";
+import { DURATIONS_MS } from "@/theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
+
+import type { PanoramaLookup } from "./usePanorama";
+
+export const STREET_IMAGE_ASPECT_RATIO = STREET_IMAGE_SIZE.width / STREET_IMAGE_SIZE.height;
+
+interface StreetImageProps {
+  lookup: PanoramaLookup;
+  heading?: number;
+}
+
+export function StreetImage({ lookup, heading = 0 }: StreetImageProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isLoading, panorama, handleImageError } = lookup;
+
+  return (
+    <View style={styles.frame}>
+      {isLoading && (
+        <ActivityIndicator aria-label={translate("placeDetail.streetView.loading")} color={colors.textMuted} />
+      )}
+      {!isLoading && !panorama && (
+        <>
+          <EyeOff size={22} color={colors.textMuted} />
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {translate("placeDetail.streetView.none")}
+          </Text>
+        </>
+      )}
+      {panorama && (
+        // Google's terms allow neither caching nor cropping the image.
+        <Image
+          accessibilityLabel={translate("placeDetail.streetView.title")}
+          source={panorama.getImageSource(heading)}
+          cachePolicy="none"
+          contentFit="contain"
+          transition={DURATIONS_MS.medium}
+          onError={handleImageError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  frame: {
+    aspectRatio: STREET_IMAGE_ASPECT_RATIO,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    overflow: "hidden",
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
