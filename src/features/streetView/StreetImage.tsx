@@ -41,6 +41,7 @@ export function StreetImage({ lookup, heading = 0 }: StreetImageProps): ReactEle
       {panorama && (
         // Google's terms allow neither caching nor cropping the image.
         <Image
+          testID="street-image"
           accessibilityLabel={translate("placeDetail.streetView.title")}
           source={panorama.getImageSource(heading)}
           cachePolicy="none"

@@ -1,0 +1,29 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Text } from "react-native";
+
+import { createHeadlessServices } from "../../../test/createHeadlessServices";
+import { StartupGate } from "./StartupGate";
+
+function renderGate(services) {
+  render(
+    <StartupGate services={services}>
+      <Text>Journal</Text>
+    </StartupGate>,
+  );
+}
+
+test("opens the journal on Retry after the database failed to open", async () => {
+  const services = createHeadlessServices();
+  jest.spyOn(services, "openDatabase").mockRejectedValueOnce(new Error("database is locked"));
+  renderGate(services);
+  fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  expect(await screen.findByText("Journal")).toBeOnTheScreen();
+});
+
+test("leaves unreadable settings as they are", async () => {
+  const services = createHeadlessServices();
+  await services.keyValueStorage.setItem("settings", '{"mapStyle":');
+  renderGate(services);
+  await screen.findByText("Your journal didn’t open");
+  expect(await services.keyValueStorage.getItem("settings")).toBe('{"mapStyle":');
+});
