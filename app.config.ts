@@ -35,7 +35,10 @@ export function createAppConfig(readSetting: ReadSetting): ExpoConfig {
     plugins: [
       ["expo-router", { sitemap: false }],
       "expo-sqlite",
-      ["@react-native-community/datetimepicker", { android: { datePicker: { colorAccent: { light: "#0E6470", dark: "#5CC2CE" } } } }],
+      [
+        "@react-native-community/datetimepicker",
+        { android: { datePicker: { colorAccent: { light: "#0E6470", dark: "#5CC2CE" } } } },
+      ],
       ["expo-secure-store", { faceIDPermission: false }],
       [
         "expo-splash-screen",

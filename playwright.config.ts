@@ -21,6 +21,7 @@ export default defineConfig({
   projects: [
     { name: "flows", testDir: "e2e/flows" },
     { name: "benchmarks", testDir: "e2e/benchmarks", timeout: 1_800_000 },
+    { name: "audit", testDir: "e2e/screenshots", use: { viewport: { width: 320, height: 568 } } },
     { name: "screenshots", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2 } },
   ],
   webServer: [

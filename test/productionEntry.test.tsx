@@ -14,7 +14,11 @@ jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent:
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,
-  default: { expoConfig: jest.requireActual("../app.config").createAppConfig(() => "https://api.example.org") },
+  default: {
+    expoConfig: jest
+      .requireActual("../app.config")
+      .createAppConfig(() => "https://api.example.org"),
+  },
 }));
 jest.mock("expo-sqlite", () => jest.requireActual("./fakes/expoSqlite"));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));

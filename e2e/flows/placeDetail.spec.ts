@@ -28,11 +28,11 @@ test("renames a place", async ({ page }) => {
 
 test("moves a pin and looks its address up again", async ({ page }) => {
   await chooseAction(page, "Move pin");
-  const map = page.getByTestId("position-picker-map");
+  const map = page.getByTestId("picker-map");
   await moveCamera(map, BRUSSELS, 10);
   const { x, y } = await findPoint(map, BRUSSELS);
   await page.mouse.click(x, y);
-  await page.getByRole("button", { name: /^Confirm/ }).click();
+  await page.getByRole("button", { name: "Move pin here" }).click();
   await expect(page.getByText(/^Brussels, Belgium ·/)).toBeVisible();
 });
 

@@ -28,12 +28,20 @@ export function StreetImage({ lookup, heading = 0 }: StreetImageProps): ReactEle
   return (
     <View style={styles.frame}>
       {isLoading && (
-        <ActivityIndicator aria-label={translate("placeDetail.streetView.loading")} color={colors.textMuted} />
+        <ActivityIndicator
+          aria-label={translate("placeDetail.streetView.loading")}
+          color={colors.textMuted}
+        />
       )}
       {!isLoading && !panorama && (
         <>
           <EyeOff size={22} color={colors.textMuted} />
-          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {translate("placeDetail.streetView.none")}
           </Text>
         </>

@@ -22,7 +22,11 @@ export function LocationCard({ place }: { place: Place }): ReactElement {
   const styles = useStyles();
   return (
     <Card>
-      {place.address ? <CopyableField name="address" value={place.address} /> : <MissingAddress place={place} />}
+      {place.address ? (
+        <CopyableField name="address" value={place.address} />
+      ) : (
+        <MissingAddress place={place} />
+      )}
       <View style={styles.coordinates}>
         <CopyableField name="latitude" value={formatDegrees(place.latitude)} />
         <CopyableField name="longitude" value={formatDegrees(place.longitude)} />
@@ -34,12 +38,23 @@ export function LocationCard({ place }: { place: Place }): ReactElement {
 function MissingAddress({ place }: { place: Place }): ReactElement {
   const isOnline = useIsOnline();
   const { retryAddress } = usePlaceCommands(place);
-  const status = ({ pending: isOnline ? "pending" : "pendingOffline", failed: "failed", done: "openSea" } as const)[place.geocodeState];
+  const status = (
+    { pending: isOnline ? "pending" : "pendingOffline", failed: "failed", done: "openSea" } as const
+  )[place.geocodeState];
 
   return (
     <LocationField
       name="address"
-      action={status === "failed" && <Button isCompact variant="text" label={translate("common.retry")} onPress={retryAddress} />}
+      action={
+        status === "failed" && (
+          <Button
+            isCompact
+            variant="text"
+            label={translate("common.retry")}
+            onPress={retryAddress}
+          />
+        )
+      }
     >
       <Text color="textSecondary">{translate(`placeDetail.location.${status}`)}</Text>
     </LocationField>
@@ -61,7 +76,14 @@ function CopyableField({ name, value }: { name: FieldName; value: string }): Rea
   return (
     <LocationField
       name={name}
-      action={<IconButton icon={Copy} variant="plain" label={translate(`placeDetail.copy.${name}.action`)} onPress={copyValue} />}
+      action={
+        <IconButton
+          icon={Copy}
+          variant="plain"
+          label={translate(`placeDetail.copy.${name}.action`)}
+          onPress={copyValue}
+        />
+      }
     >
       <Text isTabular={name !== "address"}>{value}</Text>
     </LocationField>

@@ -37,7 +37,11 @@ export function MapTiles({ place }: { place: Place }): ReactElement {
             onPress={() => router.navigate(`/place/${place.id}/street-view`)}
           >
             <StreetImage lookup={lookup} />
-            <FloatingPill icon={Binoculars} label={translate("placeDetail.streetView.lookAround")} style={styles.pill} />
+            <FloatingPill
+              icon={Binoculars}
+              label={translate("placeDetail.streetView.lookAround")}
+              style={styles.pill}
+            />
           </Pressable>
         ) : (
           <StreetImage lookup={lookup} />

@@ -18,7 +18,13 @@ const CONTOUR_OUTLINE =
 const CONTOUR_SCALES = [0.72, 0.98, 1.26, 1.58, 1.92, 2.3, 2.72, 3.2];
 
 /** Contour lines around the first list's icon, in that list's colour. */
-export function PhotoPlaceholder({ place, height }: { place: Place; height: number }): ReactElement {
+export function PhotoPlaceholder({
+  place,
+  height,
+}: {
+  place: Place;
+  height: number;
+}): ReactElement {
   const { color, icon } = useListAppearance(place.listIds);
   const isDownloading = place.photoId !== null;
   const Icon = isDownloading ? CloudDownload : icon;
@@ -28,7 +34,9 @@ export function PhotoPlaceholder({ place, height }: { place: Place; height: numb
     <View
       accessible
       role="img"
-      aria-label={translate(isDownloading ? "placeDetail.photoDownloading" : "placeDetail.photoPlaceholder")}
+      aria-label={translate(
+        isDownloading ? "placeDetail.photoDownloading" : "placeDetail.photoPlaceholder",
+      )}
       style={[styles.placeholder, { height, backgroundColor: color }]}
     >
       <Svg

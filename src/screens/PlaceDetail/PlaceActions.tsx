@@ -37,8 +37,16 @@ export function PlaceActions({ place, isOverHero, onDeleted }: PlaceActionsProps
     onPress: () => setActionToConfirm("removePhoto"),
   };
   const menuActions: MenuAction[] = [
-    { label: translate("placeDetail.showOnMap"), icon: MapIcon, onPress: () => showOnMap({ coordinates: [place] }) },
-    { label: translate("placeDetail.movePin"), icon: Move, onPress: () => router.navigate(`/place/${place.id}/move`) },
+    {
+      label: translate("placeDetail.showOnMap"),
+      icon: MapIcon,
+      onPress: () => showOnMap({ coordinates: [place] }),
+    },
+    {
+      label: translate("placeDetail.movePin"),
+      icon: Move,
+      onPress: () => router.navigate(`/place/${place.id}/move`),
+    },
     ...(place.photoId ? [removePhotoAction] : []),
     {
       label: translate("placeDetail.deletePlace.action"),
@@ -62,8 +70,18 @@ export function PlaceActions({ place, isOverHero, onDeleted }: PlaceActionsProps
         label={translate("placeDetail.edit")}
         onPress={() => router.navigate(`/place/${place.id}/edit`)}
       />
-      <IconButton icon={Ellipsis} variant={variant} label={translate("common.more")} onPress={() => setIsMenuVisible(true)} />
-      <ActionMenu isVisible={isMenuVisible} title={place.title} actions={menuActions} onClose={() => setIsMenuVisible(false)} />
+      <IconButton
+        icon={Ellipsis}
+        variant={variant}
+        label={translate("common.more")}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <ActionMenu
+        isVisible={isMenuVisible}
+        title={place.title}
+        actions={menuActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
       {actionToConfirm && (
         <ConfirmDialog
           isVisible

@@ -55,7 +55,10 @@ describe("content", () => {
     "48.85660",
     "2.35220",
   ])("shows %s", async (text) => {
-    await openPlace({ notes: "Ask for the corner table.", listIds: [BUILT_IN_LIST_IDS.restaurants] });
+    await openPlace({
+      notes: "Ask for the corner table.",
+      listIds: [BUILT_IN_LIST_IDS.restaurants],
+    });
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
@@ -114,7 +117,9 @@ describe("street view", () => {
     await openPlace();
     await pressButton("Look around");
     await pressButton("Turn left");
-    expect(screen.getByTestId("street-image").props.source).toEqual([{ uri: "https://example.org/315" }]);
+    expect(screen.getByTestId("street-image").props.source).toEqual([
+      { uri: "https://example.org/315" },
+    ]);
   });
 
   test("opens the panorama in Google Maps", async () => {
@@ -139,7 +144,10 @@ describe("deletion", () => {
     await deleteOpenPlace();
     await pressButton("Undo");
     await advanceTimers(SNACKBAR_ACTION_TIMEOUT_MS);
-    expect(runtime.journal.places.findById(place.id)).toEqual({ ...place, updatedAt: expect.any(String) });
+    expect(runtime.journal.places.findById(place.id)).toEqual({
+      ...place,
+      updatedAt: expect.any(String),
+    });
     expect(runtime.services.files.exists(photo.thumbnailPath)).toBe(true);
   });
 

@@ -50,7 +50,9 @@ function PlaceDetail({ place, onDeleted }: { place: Place; onDeleted(): void }):
       </TopBar>
       <ScrollView
         scrollEventThrottle={32}
-        onScroll={(event) => setIsHeroHidden(event.nativeEvent.contentOffset.y > heroScrollDistance)}
+        onScroll={(event) =>
+          setIsHeroHidden(event.nativeEvent.contentOffset.y > heroScrollDistance)
+        }
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <PlaceHero place={place} height={insets.top + heroBodyHeight} />

@@ -25,7 +25,13 @@ export function TopBar({ title, isSolid, children }: TopBarProps): ReactElement 
   const isFocused = useIsFocused();
 
   return (
-    <View style={[styles.bar, isSolid && styles.solid, { paddingTop: top, height: top + TOP_BAR_HEIGHT }]}>
+    <View
+      style={[
+        styles.bar,
+        isSolid && styles.solid,
+        { paddingTop: top, height: top + TOP_BAR_HEIGHT },
+      ]}
+    >
       {isFocused && !isSolid && <StatusBar style="light" />}
       <IconButton
         icon={ChevronLeft}
@@ -34,7 +40,12 @@ export function TopBar({ title, isSolid, children }: TopBarProps): ReactElement 
         onPress={router.back}
       />
       {isSolid && (
-        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.title}>
+        <Text
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

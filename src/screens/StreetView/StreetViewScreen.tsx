@@ -19,7 +19,16 @@ import { formatDegrees } from "@/lib/coordinates";
 import { translate } from "@/locales/translate";
 import { SPACING } from "@/theme/tokens";
 
-const DIRECTIONS = ["north", "northEast", "east", "southEast", "south", "southWest", "west", "northWest"] as const;
+const DIRECTIONS = [
+  "north",
+  "northEast",
+  "east",
+  "southEast",
+  "south",
+  "southWest",
+  "west",
+  "northWest",
+] as const;
 const TURN_DEGREES = 360 / DIRECTIONS.length;
 
 export function StreetViewScreen(): ReactElement {
@@ -50,7 +59,12 @@ function StreetViewSheet({ place }: { place: Place }): ReactElement {
       title={translate("placeDetail.streetView.title")}
       onRequestClose={router.back}
       footer={
-        <Button variant="secondary" icon={ExternalLink} label={translate("placeDetail.streetView.open")} onPress={openGoogleMaps} />
+        <Button
+          variant="secondary"
+          icon={ExternalLink}
+          label={translate("placeDetail.streetView.open")}
+          onPress={openGoogleMaps}
+        />
       }
     >
       <StreetImage lookup={lookup} heading={heading} />

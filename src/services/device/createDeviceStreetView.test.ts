@@ -7,7 +7,11 @@ import { createDeviceStreetView } from "./createDeviceStreetView";
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: {} }));
 
-const KEYS = { iosApiKey: "ios-key", androidApiKey: "android-key", androidCertificateSha1: "AB:CD" };
+const KEYS = {
+  iosApiKey: "ios-key",
+  androidApiKey: "android-key",
+  androidCertificateSha1: "AB:CD",
+};
 
 function setUpStreetView({ platform = "ios", status = "OK", keys = KEYS } = {}) {
   Platform.OS = platform;

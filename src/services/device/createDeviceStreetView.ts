@@ -33,13 +33,19 @@ export function createDeviceStreetView(client = create({ timeout: TIMEOUT_MS }))
       if (!key) return null;
       const location = `${latitude.toFixed(6)},${longitude.toFixed(6)}`;
       const params = { location, radius: SEARCH_RADIUS_METRES, key };
-      const metadata = await client.get<{ status?: string }>(`${BASE_URL}/metadata`, { params, headers });
+      const metadata = await client.get<{ status?: string }>(`${BASE_URL}/metadata`, {
+        params,
+        headers,
+      });
       if (metadata.data.status !== "OK") return null;
 
       const size = `${STREET_IMAGE_SIZE.width}x${STREET_IMAGE_SIZE.height}`;
       return {
         getImageSource: (heading) => ({
-          uri: client.getUri({ url: BASE_URL, params: { ...params, size, heading, return_error_code: true } }),
+          uri: client.getUri({
+            url: BASE_URL,
+            params: { ...params, size, heading, return_error_code: true },
+          }),
           headers,
         }),
       };
