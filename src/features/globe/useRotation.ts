@@ -4,11 +4,11 @@ import {
   type FrameInfo,
   type SharedValue,
   useFrameCallback,
-  useReducedMotion,
   useSharedValue,
 } from "react-native-reanimated";
 
 import type { Coordinate } from "@/lib/coordinates";
+import { useIsMotionReduced } from "@/lib/useIsMotionReduced";
 
 import { advanceRotation, AT_REST, offsetCenter, type Rotation } from "./rotation";
 import { RADIANS_PER_DEGREE } from "./sphere";
@@ -27,7 +27,7 @@ export function useRotation({ initialCenter, radius, isActive }: RotationOptions
   rotation: SharedValue<Rotation>;
   pan: PanGesture;
 } {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const rotation = useSharedValue({ center: initialCenter, velocity: AT_REST });
   const isHeld = useSharedValue(false);
 

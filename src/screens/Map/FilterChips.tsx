@@ -6,12 +6,12 @@ import Animated, {
   type SharedValue,
   useAnimatedScrollHandler,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
 } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { FilterChip } from "@/components/Chip";
+import { useIsMotionReduced } from "@/lib/useIsMotionReduced";
 import { translate } from "@/locales/translate";
 import { useLists } from "@/state/useLists";
 import { useRuntime } from "@/state/useRuntime";
@@ -50,7 +50,7 @@ export function FilterChips(): ReactElement {
   const { filter } = useRuntime().stores;
   const { lists } = useLists();
   const selectedListId = useStore(filter, ({ listId }) => listId);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<Animated.ScrollView>(null);
   const scrollOffset = useSharedValue(0);
   const [clearWidth, setClearWidth] = useState(0);

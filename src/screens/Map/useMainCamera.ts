@@ -1,10 +1,10 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
-import { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { fitCamera } from "@/features/map/fitCamera";
 import type { MapCamera } from "@/features/map/viewport";
 import type { Size } from "@/features/map/worldOutline";
+import { useIsMotionReduced } from "@/lib/useIsMotionReduced";
 import type { MapHandle } from "@/services/MapComponents";
 import { useRuntime } from "@/state/useRuntime";
 import { DURATIONS_MS } from "@/theme/tokens";
@@ -27,7 +27,7 @@ export function useMainCamera(paddedSize: Size): MainCamera {
   const { stores } = useRuntime();
   const mapRef = useRef<MapHandle>(null);
   const [isReady, setIsReady] = useState(false);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const camera = useStore(stores.camera);
   const fitRequest = useStore(stores.map, (state) => state.fitRequest);
 
