@@ -12,15 +12,17 @@ import {
 import { Linking, Platform } from "react-native";
 
 import type { PhotoLibrary, PhotoPermission } from "../PhotoLibrary";
-import { androidAssetReader, iosAssetReader } from "./assetReaders";
+import { androidAssetReader, iosAssetReader, type AssetReader } from "./assetReaders";
 import { createDeviceThumbnail } from "./createDeviceThumbnail";
 import { pickDeviceImage } from "./pickDeviceImage";
 
 const IS_WRITE_ONLY = false;
-const { getAssetId, ...assetReader } = Platform.OS === "ios" ? iosAssetReader : androidAssetReader;
 
 export const devicePhotoLibrary: PhotoLibrary = {
-  ...assetReader,
+  getAssetUri: (assetId) => getAssetReader().getAssetUri(assetId),
+  readLocation: (assetId) => getAssetReader().readLocation(assetId),
+  readExifTime: (assetId) => getAssetReader().readExifTime(assetId),
+  resolveOriginalUri: (assetId) => getAssetReader().resolveOriginalUri(assetId),
   getPermission: async () => toPermission(await getPermissionsAsync(IS_WRITE_ONLY, ["photo"])),
   requestPermission: async () =>
     toPermission(await requestPermissionsAsync(IS_WRITE_ONLY, ["photo"])),
@@ -41,13 +43,17 @@ export const devicePhotoLibrary: PhotoLibrary = {
       .limit(limit)
       .exeForMetadata();
     return assets.map(({ id, creationTime }) => ({
-      id: getAssetId(id),
+      id: getAssetReader().getAssetId(id),
       creationTime: creationTime ?? null,
     }));
   },
   pickImage: pickDeviceImage,
   createThumbnail: createDeviceThumbnail,
 };
+
+function getAssetReader(): AssetReader {
+  return Platform.OS === "ios" ? iosAssetReader : androidAssetReader;
+}
 
 function toPermission({ status, accessPrivileges }: PermissionResponse): PhotoPermission {
   return accessPrivileges === "limited" ? "limited" : status;
