@@ -92,7 +92,9 @@ for (const { suffix, viewport } of VIEWPORTS) {
       await capture(page, "support-discard");
       await pressButton(page, "Keep writing");
 
-      const heldRequest = new Promise<Route>((resolve) => void page.route("**/support", resolve, { times: 1 }));
+      const heldRequest = new Promise<Route>(
+        (resolve) => void page.route("**/support", resolve, { times: 1 }),
+      );
       await pressButton(page, "Send message");
       await capture(page, "support-sending");
       await (await heldRequest).abort();

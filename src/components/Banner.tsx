@@ -48,7 +48,7 @@ export function Banner({
         style,
       ]}
     >
-      <Icon size={18} color={colors[foreground]} />
+      <Icon size={18} color={colors[foreground]} style={styles.icon} />
       <View style={[styles.texts, isFloating && styles.floatingTexts]}>
         {!!title && (
           <Text variant="label" color={foreground}>
@@ -84,6 +84,7 @@ const useStyles = createStyles(({ spacing, radii, shadows }) => ({
     borderRadius: radii.sheet,
     boxShadow: shadows.floating,
   },
+  icon: { flexShrink: 0 },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: spacing.md },
   floatingTexts: { paddingVertical: spacing.sm },
   action: {

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 
+import { createStyles } from "@/theme/createStyles";
 import { SPACING } from "@/theme/tokens";
 
 import { Footer } from "./Footer";
@@ -28,7 +29,9 @@ export function BodyLayout({
   isScrollEnabled = true,
   contentStyle,
 }: BodyLayoutProps): ReactElement {
+  const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const bodyInset = footer ? 0 : bottomInset;
   const heightAboveKeyboard = footer ? Math.max(0, footerHeight - bottomInset) : 0;
   // The keyboard covers the home bar, so the inset is not needed while it is open.
@@ -41,6 +44,7 @@ export function BodyLayout({
           <KeyboardAwareScrollView
             scrollEnabled={isScrollEnabled}
             bottomOffset={heightAboveKeyboard + FOCUSED_FIELD_CLEARANCE}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
@@ -53,6 +57,7 @@ export function BodyLayout({
         ) : (
           <View style={[styles.body, contentStyle]}>{children}</View>
         )}
+        {isScrolled && <View style={styles.topEdge} />}
         <KeyboardStickyView
           offset={stickyOffset}
           style={[styles.snackbar, { bottom: bodyInset + SPACING.md }]}
@@ -71,7 +76,8 @@ export function BodyLayout({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  topEdge: { position: "absolute", width: "100%", height: 1, backgroundColor: colors.border },
   body: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.screen },
   snackbar: {
@@ -80,4 +86,4 @@ const styles = StyleSheet.create({
     right: SPACING.lg,
     pointerEvents: "box-none",
   },
-});
+}));

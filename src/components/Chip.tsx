@@ -161,6 +161,6 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
   inverse: { backgroundColor: colors.inverseSurface },
   tag: { minHeight: 28, maxWidth: "100%", paddingHorizontal: spacing.md },
   // Takes the width of a ColorDot, so selecting a chip does not reflow its neighbours.
-  icon: { marginLeft: -4, marginRight: -2 },
+  icon: { flexShrink: 0, marginLeft: -4, marginRight: -2 },
   label: { flexShrink: 1 },
 }));

@@ -20,7 +20,10 @@ type ColorSwatchesProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** One row where every swatch gets a full touch target, and two equal rows otherwise. */
+// At this width, neighbouring 44 pt targets overlap only in the gap between their swatches.
+const MIN_COLUMN_WIDTH = 40;
+
+/** One row where the swatches fit, and two equal rows otherwise. */
 export function ColorSwatches({
   label,
   swatches,
@@ -30,7 +33,7 @@ export function ColorSwatches({
 }: ColorSwatchesProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(Infinity);
-  const rowCount = width >= swatches.length * MIN_TOUCH_SIZE ? 1 : 2;
+  const rowCount = width >= swatches.length * MIN_COLUMN_WIDTH ? 1 : 2;
   const columnCount = Math.ceil(swatches.length / rowCount);
 
   function selectColor(hex: string): void {
@@ -48,20 +51,21 @@ export function ColorSwatches({
       {swatches.map(({ name, hex }) => {
         const isSelected = hex === value.toUpperCase();
         return (
-          <Pressable
-            key={hex}
-            role="radio"
-            aria-label={translate(`colors.${name}`)}
-            aria-checked={isSelected}
-            onPress={() => selectColor(hex)}
-            style={[styles.target, { width: `${100 / columnCount}%` }]}
-          >
-            <View style={[styles.ring, isSelected && { borderColor: hex }]}>
-              <View style={[styles.swatch, { backgroundColor: hex }]}>
-                {isSelected && <Check size={18} strokeWidth={2.6} color={colors.onSwatch} />}
+          <View key={hex} style={[styles.column, { width: `${100 / columnCount}%` }]}>
+            <Pressable
+              role="radio"
+              aria-label={translate(`colors.${name}`)}
+              aria-checked={isSelected}
+              onPress={() => selectColor(hex)}
+              style={styles.target}
+            >
+              <View style={[styles.ring, isSelected && { borderColor: hex }]}>
+                <View style={[styles.swatch, { backgroundColor: hex }]}>
+                  {isSelected && <Check size={18} strokeWidth={2.6} color={colors.onSwatch} />}
+                </View>
               </View>
-            </View>
-          </Pressable>
+            </Pressable>
+          </View>
         );
       })}
     </View>
@@ -70,11 +74,17 @@ export function ColorSwatches({
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap" },
-  target: { height: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  column: { alignItems: "center" },
+  target: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   ring: { padding: 2, borderWidth: 2, borderColor: "transparent", borderRadius: RADII.pill },
   swatch: {
-    width: 32,
-    height: 32,
+    width: 30,
+    height: 30,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

@@ -47,7 +47,13 @@ export function FieldButton({
           style={styles.button}
         >
           {leading ??
-            (Icon && <Icon size={18} color={isPrompt ? colors.accent : colors.textMuted} />)}
+            (Icon && (
+              <Icon
+                size={18}
+                color={isPrompt ? colors.accent : colors.textMuted}
+                style={styles.icon}
+              />
+            ))}
           <Text
             color={isPrompt ? "accent" : "text"}
             weight={isPrompt ? "semibold" : "regular"}
@@ -83,5 +89,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
+  icon: { flexShrink: 0 },
   value: { flexShrink: 1 },
 }));

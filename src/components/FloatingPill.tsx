@@ -29,7 +29,7 @@ export function FloatingPill({
   const styles = useStyles();
   const pill = (
     <View style={styles.pill}>
-      {Icon && <Icon size={14} color={colors.text} />}
+      {Icon && <Icon size={14} color={colors.text} style={styles.icon} />}
       <Text
         variant="label"
         numberOfLines={1}
@@ -62,5 +62,6 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 }));

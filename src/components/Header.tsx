@@ -19,6 +19,8 @@ export type HeaderProps = {
   actions?: ReactNode;
 };
 
+export const HEADER_HEIGHT = 52;
+
 export function Header({
   title,
   hasLargeTitle = false,
@@ -64,7 +66,7 @@ export function Header({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 52,
+    minHeight: HEADER_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,

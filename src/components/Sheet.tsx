@@ -17,8 +17,9 @@ import { useTheme } from "@/theme/useTheme";
 
 import { BodyLayout } from "./BodyLayout";
 import { Footer } from "./Footer";
-import { Header } from "./Header";
+import { Header, HEADER_HEIGHT } from "./Header";
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from "./SheetFrame";
+import { SnackbarHost } from "./SnackbarHost";
 
 type SheetProps = {
   title: string;
@@ -41,8 +42,6 @@ type SheetProps = {
 };
 
 type SheetLayoutProps = Omit<SheetProps, "topOffset" | "isBackdropDimmed"> & { maxHeight: number };
-
-const HEADER_HEIGHT = 52;
 
 /** The whole content of a `transparentModal` route. */
 export function Sheet({ topOffset, isBackdropDimmed = true, ...props }: SheetProps): ReactElement {
@@ -111,6 +110,7 @@ function FittedSheet({
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.passThrough}>
+      <SnackbarHost style={[styles.snackbar, { bottom: height + SPACING.md }]} />
       <SheetFrame height={height} isContentPanningEnabled onRequestClose={onRequestClose}>
         <View
           role="dialog"
@@ -144,5 +144,6 @@ function FittedSheet({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   passThrough: { flex: 1, pointerEvents: "box-none" },
+  snackbar: { position: "absolute", left: SPACING.lg, right: SPACING.lg },
   content: { paddingHorizontal: SPACING.screen },
 });

@@ -43,7 +43,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
         {...rowProps}
         trailing={
           <View style={[styles.track, value && styles.trackOn]}>
-            <Animated.View style={[styles.thumb, thumbPosition]} />
+            <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbPosition]} />
           </View>
         }
       />
@@ -55,4 +55,5 @@ const useStyles = createStyles(({ colors, radii }) => ({
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   trackOn: { backgroundColor: colors.accent },
   thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.onSwatch },
+  thumbOn: { backgroundColor: colors.onAccent },
 }));

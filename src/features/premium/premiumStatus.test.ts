@@ -83,7 +83,11 @@ describe("refreshPremiumStatus", () => {
 
     await refreshPremiumStatus(runtime);
 
-    expect(getSettings()).toMatchObject({ premiumActive: false, premiumProduct: null, mapStyle: expectedStyle });
+    expect(getSettings()).toMatchObject({
+      premiumActive: false,
+      premiumProduct: null,
+      mapStyle: expectedStyle,
+    });
   });
 
   it("does not undo a purchase that completes while it waits for the store", async () => {

@@ -3,7 +3,7 @@ export const legal = {
     title: "About",
     rowTitle: "About Roamink",
     appName: "Roamink",
-    tagline: "A private map of everywhere you’ve been",
+    tagline: "A private map of where you’ve been",
     version: "Version %{version}",
     legal: "Legal",
     credits: "Credits",
@@ -15,14 +15,14 @@ export const legal = {
     naturalEarth: { title: "Natural Earth", body: "Coastlines, through world-atlas · ISC licence" },
     visionscarto: { title: "Visionscarto", body: "Coastlines · BSD 3-Clause licence" },
     googleMaps: { title: "Google Maps", body: "Maps and street-level views" },
-    inter: { title: "Inter", body: "Typeface by Rasmus Andersson · Open Font Licence" },
+    inter: { title: "Inter", body: "Typeface · SIL Open Font Licence" },
     lucide: { title: "Lucide", body: "Icons · ISC licence" },
   },
   privacy: {
     title: "Privacy",
-    headline: "Your journal lives on your phone",
+    headline: "Your journal is private",
     summary:
-      "Roamink has no account, adverts or analytics, and never asks where your phone is. This is everything that leaves it, and who receives it.",
+      "It lives on your phone. Roamink has no account, adverts or analytics of its own, and never asks where you are. This is everything that leaves your phone, and who receives it.",
     addresses: {
       title: "Finding an address",
       recipient: "Roamink’s server",
@@ -69,8 +69,8 @@ export const legal = {
   },
   terms: {
     title: "Terms",
-    headline: "The short and only version",
-    summary: "By using Roamink you agree to these terms.",
+    headline: "Using Roamink",
+    summary: "By using the app you agree to these terms.",
     ownership: {
       title: "Your journal is yours",
       body: "You own your places, notes and photos. If you turn on sync, you allow us to store them only so that your devices can fetch them. Add only what you have the right to keep.",

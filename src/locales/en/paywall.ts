@@ -9,7 +9,7 @@ export const paywall = {
     export: { title: "Take your journal anywhere", message: "Export is part of Premium." },
     backup: { title: "Keep a copy of it all", message: "Backup and restore are part of Premium." },
     mapStyle: { title: "See the world your way", message: "This map style is part of Premium." },
-    upgrade: { title: "Roamink Premium", message: "Everything in your journal, with no limits." },
+    upgrade: { title: "Roamink Premium", message: "Your whole journal, with no limits." },
   },
   benefits: {
     unlimited: "Unlimited places, photos and lists",
@@ -56,7 +56,7 @@ export const paywall = {
     cancelled: "Purchase cancelled. You haven’t been charged.",
     purchaseFailed:
       "The purchase didn’t go through. Try again, or restore purchases if you were charged.",
-    nothingToRestore: "No purchases to restore on this store account.",
+    nothingToRestore: "No purchases to restore.",
     restoreFailed: "Couldn’t reach the store. Check your connection and try again.",
   },
 };

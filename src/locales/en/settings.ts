@@ -9,7 +9,7 @@ export const settings = {
     placesUsed: "Free places used",
     freeUsage: "%{placeCount} of %{places} places · %{listCount} of %{lists} lists",
     premiumUsage: "%{placeCount} · No limits",
-    overLimit: "Everything you have saved stays yours to view and edit.",
+    overLimit: "You can still view and edit everything.",
   },
   map: "Map",
   countryFill: "Country fill",

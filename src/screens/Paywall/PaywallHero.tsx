@@ -15,7 +15,7 @@ import { PALETTE, withOpacity } from "@/theme/palette";
 import { RADII, SPACING } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
-const BOUNDS = { west: -115, south: -48, east: 155, north: 74 };
+const BOUNDS = { west: -110, south: -48, east: 165, north: 79 };
 
 const FILL_OPACITIES = new Map(
   Object.entries({
@@ -43,8 +43,8 @@ const MARKERS = [
   content: <PinShape color={color} icon={getListIcon(id)} hasOwnIcon />,
 }));
 
-// The picture takes the height that the offers leave free, within these bounds.
-const PANEL_HEIGHT = 650;
+// The picture takes the height that the panel leaves free.
+const PANEL_HEIGHT = 620;
 const MIN_HEIGHT_BELOW_STATUS_BAR = 60;
 
 export const PaywallHero = memo(function PaywallHero({

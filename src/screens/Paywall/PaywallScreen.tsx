@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BodyLayout } from "@/components/BodyLayout";
@@ -9,15 +9,20 @@ import type { PremiumProduct } from "@/services/Billing";
 import { useSetting } from "@/state/useSetting";
 import { createStyles } from "@/theme/createStyles";
 
+import { BenefitList } from "./BenefitList";
 import { OfferList } from "./OfferList";
 import { PaywallActions } from "./PaywallActions";
+import { PaywallHeadline } from "./PaywallHeadline";
 import { PaywallHero } from "./PaywallHero";
-import { PaywallPitch } from "./PaywallPitch";
 import { useOffers } from "./useOffers";
+
+// Below this height the offers come before the benefits, so that all of them are in view.
+const SHORT_WINDOW_HEIGHT = 720;
 
 export function PaywallScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const gate = usePremiumGate();
   const isPremium = useSetting("premiumActive");
   const { status, offers, retry } = useOffers();
@@ -49,13 +54,15 @@ export function PaywallScreen(): ReactElement {
             />
           }
         >
-          <PaywallPitch />
+          <PaywallHeadline />
+          {!isShortWindow && <BenefitList />}
           <OfferList
             status={status}
             offers={offers}
             selectedOffer={selectedOffer}
             onSelect={setPreferredProduct}
           />
+          {isShortWindow && <BenefitList />}
         </BodyLayout>
       </View>
     </View>
@@ -72,5 +79,5 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  content: { gap: spacing.xl, paddingTop: spacing.xl, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.lg },
 }));

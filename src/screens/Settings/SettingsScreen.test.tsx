@@ -11,7 +11,7 @@ const openScreen = (initialUrl) => renderApp({ runtime, initialUrl });
 
 async function press(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 beforeEach(async () => {
@@ -123,14 +123,17 @@ describe("the Paywall", () => {
     ["cancel", "Buy yearly", /Purchase cancelled/],
     ["fail", "Buy yearly", /didn’t go through/],
     ["succeed", "Restore purchases", /No purchases to restore/],
-  ])("stays open and explains when the store's mode is %s and %s is pressed", async (mode, button, expectedText) => {
-    await openScreen("/paywall");
-    runtime.services.billing.setMode(mode);
+  ])(
+    "stays open and explains when the store's mode is %s and %s is pressed",
+    async (mode, button, expectedText) => {
+      await openScreen("/paywall");
+      runtime.services.billing.setMode(mode);
 
-    await press("button", button);
+      await press("button", button);
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it("loads the offers again on Retry", async () => {
     runtime.services.billing.setMode("unreachable");
