@@ -24,7 +24,6 @@ export const settings = {
   },
   appearance: "Appearance",
   appearances: { system: "System", light: "Light", dark: "Dark" },
-  sync: "Sync",
   data: "Your data",
   keepOriginals: "Keep originals in photo library",
   keepOriginalsOn: "Only a small copy is stored here",

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 
+import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useUpdateSettings } from "@/features/settings/useUpdateSettings";
+import { SyncStatusRow } from "@/features/sync/SyncStatusRow";
 import { translate } from "@/locales/translate";
 import { useSetting } from "@/state/useSetting";
 
@@ -26,6 +28,10 @@ export function SettingsScreen(): ReactElement {
       <PlanCard />
       <SectionHeader title={translate("settings.map")} />
       <MapCard />
+      <SectionHeader title={translate("sync.title")} />
+      <Card>
+        <SyncStatusRow />
+      </Card>
       <SectionHeader title={translate("settings.data")} />
       <DataCard />
       <SectionHeader title={translate("settings.appearance")} />
