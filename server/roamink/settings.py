@@ -35,7 +35,7 @@ class Settings(BaseSettings):
     oidc_issuer: str = Field(pattern=r"^https?://")
     oidc_client_id: str
     oidc_client_secret: SecretStr
-    app_redirect_uris: CommaSeparated = ["app.roamink.journal://sign-in"]
+    app_redirect_uris: CommaSeparated = Field(["app.roamink.journal://sign-in"], min_length=1)
 
     media_directory: Path = Path(__file__).parents[1] / "instance" / "media"
     s3_bucket: str | None = None

@@ -1,19 +1,21 @@
 import pytest
-from flask_migrate import upgrade
 from sqlalchemy import delete
 
 from roamink.app import create_app
 from roamink.database import db
 from tests.support.database import create_temporary_database
+from tests.support.device import Device, create_install
+from tests.support.images import create_image
+from tests.support.issuer import FakeIssuer
+from tests.support.mail_sink import run_mail_sink
+from tests.support.records import create_photo
 from tests.support.settings import create_settings
+from tests.support.wsgi import serve_in_thread
 
 
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
-        with create_app(create_settings(database_url=url)).app_context():
-            upgrade()
-            db.engine.dispose()
         yield url
 
 
@@ -43,3 +45,35 @@ def app(settings):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def create_device(client, database_url):
+    """Return a factory of signed-in devices. Those of one subject share a journal."""
+    return lambda subject="ada": Device(client, create_install(database_url, subject))
+
+
+@pytest.fixture
+def device(create_device):
+    return create_device()
+
+
+@pytest.fixture
+def mail_sink():
+    with run_mail_sink() as sink:
+        yield sink
+
+
+@pytest.fixture(scope="session")
+def issuer():
+    issuer = FakeIssuer()
+    with serve_in_thread(issuer.app) as issuer.url:
+        yield issuer
+
+
+@pytest.fixture
+def uploaded_photo(device):
+    photo = create_photo()
+    device.push(photo)
+    assert device.upload(photo, create_image()).status_code == 204
+    return photo

@@ -46,11 +46,13 @@ def start_sign_in(body: SignInRequest) -> dict[str, Any]:
 
 
 @blueprint.get(
-    "/callback", operation_id="handleCallback", responses={302: None, **declare_errors(400)}
+    "/callback", operation_id="handleCallback", responses={302: None, **declare_errors()}
 )
 def handle_callback(query: CallbackQuery) -> Response:
     """Receive the browser from the issuer and redirect it to the app with a code or an error."""
     sign_in = sign_ins.claim_sign_in(query.state)
+    if sign_in is None:
+        return redirect_to_app(get_settings().app_redirect_uris[0], error="failed")
     if query.error or not query.code:
         reason = "cancelled" if query.error == "access_denied" else "failed"
         return redirect_to_app(sign_in.redirect_uri, error=reason)

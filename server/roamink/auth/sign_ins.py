@@ -34,16 +34,14 @@ def create_sign_in(token_hash: str, redirect_uri: str) -> str:
     return authorization.url
 
 
-def claim_sign_in(state: str) -> SignIn:
-    """Consume state, so that a callback works once."""
+def claim_sign_in(state: str) -> SignIn | None:
+    """Consume state, so that a callback works once. Return None if it is unknown or expired."""
     sign_in = db.session.scalar(
         update(SignIn)
         .where(SignIn.state == state, SignIn.expires_at > func.now())
         .values(state=None)
         .returning(SignIn)
     )
-    if sign_in is None:
-        raise ApiError(ErrorCode.INVALID_SIGN_IN, "state: unknown, expired or already used")
     db.session.commit()
     return sign_in
 

@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from email import charset
 
 from celery import shared_task
 from flask import Flask, current_app
@@ -26,6 +27,8 @@ class VerifiedConnection(Connection):
 def init_mail(app: Flask, settings: Settings) -> None:
     app.config["MAIL_DEFAULT_SENDER"] = settings.mail_sender
     Mail(app)
+    # Flask-Mail disables body encoding, but SMTP rejects a line of more than 998 bytes.
+    charset.add_charset("utf-8", charset.SHORTEST, charset.BASE64, "utf-8")
 
 
 # The delays double from 30 s to 30 min, so the retries span about a day.

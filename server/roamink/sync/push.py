@@ -97,7 +97,8 @@ def load_records(journal_id: UUID, keys: set[RecordKey]) -> dict[RecordKey, Jour
             SyncRecord.journal_id == journal_id, SyncRecord.id.in_([UUID(id_) for _, id_ in keys])
         )
     )
-    return {get_key(record): record for record in map(RECORD_ADAPTER.validate_json, payloads)}
+    records = map(RECORD_ADAPTER.validate_json, payloads)
+    return {get_key(record): record for record in records if get_key(record) in keys}
 
 
 def restart_photo_retention(journal_id: UUID, keys: Iterable[RecordKey]) -> None:

@@ -1,7 +1,9 @@
+from typing import Any
+
 from roamink.settings import Settings
 
 # Explicit values take precedence over the environment, so no test reaches a configured service.
-DEFAULT_VALUES = {
+DEFAULT_VALUES: dict[str, Any] = {
     "redis_url": None,
     "s3_bucket": None,
     "public_url": "http://localhost",
@@ -15,5 +17,5 @@ DEFAULT_VALUES = {
 }
 
 
-def create_settings(**values):
+def create_settings(**values: Any) -> Settings:
     return Settings(**DEFAULT_VALUES | values)
