@@ -8,6 +8,7 @@ import { parseArgs } from "node:util";
 import { LOOPBACK_HOST } from "../dev/backend/listen";
 import { exitWithError, SetupError } from "../dev/backend/SetupError";
 import { startBackend } from "../dev/backend/startBackend";
+import { waitForStopSignal } from "../dev/backend/waitForStopSignal";
 
 const API_PORT = 5050;
 // Fixed, because a journal is identified by its issuer's URL and its subject.
@@ -26,7 +27,7 @@ function findLanAddress(): string {
 async function runDevelopment(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: "boolean" }, host: { type: "string" } } });
   const host = values.lan ? (values.host ?? findLanAddress()) : LOOPBACK_HOST;
-  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  const stopSignal = waitForStopSignal();
 
   const backend = await startBackend({
     host,

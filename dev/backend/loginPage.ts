@@ -42,7 +42,7 @@ export function renderLoginPage(authorizationUrl: URL, callbackUrl: string): str
   <style>${STYLE}</style>
   <main>
     <h1>Development sign-in</h1>
-    <p>Choose a test login. Each has its own journal.</p>
+    <p>Each test login has its own journal.</p>
     ${loginLinks.join("")}
     ${renderLink("cancel", "Cancel", cancelUrl)}
   </main>

@@ -1,9 +1,11 @@
-// Usage: tsx dev/backend/serve.ts [--port N] [--inbox-port N] [--preview-origin URL]...
+// Usage: node --import tsx dev/backend/serve.ts [--port N] [--inbox-port N]
+//   [--preview-origin URL]...
 // Runs a backend on a temporary database until SIGINT or SIGTERM. Prints its URLs as one JSON line.
 import { parseArgs } from "node:util";
 
 import { exitWithError } from "./SetupError";
 import { startBackend } from "./startBackend";
+import { waitForStopSignal } from "./waitForStopSignal";
 
 async function serve(): Promise<void> {
   const { values } = parseArgs({
@@ -13,7 +15,7 @@ async function serve(): Promise<void> {
       "preview-origin": { type: "string", multiple: true },
     },
   });
-  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  const stopSignal = waitForStopSignal();
   const { apiUrl, inboxUrl, stop } = await startBackend({
     apiPort: Number(values.port),
     inboxPort: Number(values["inbox-port"]),
