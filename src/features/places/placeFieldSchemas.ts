@@ -20,9 +20,7 @@ export const notesSchema = z
   .overwrite(removeUnstorableCharacters)
   .refine(
     (notes) => countCodePoints(notes) <= MAX_NOTES_LENGTH,
-    translate("placeSheet.errors.notesTooLong", {
-      limit: MAX_NOTES_LENGTH.toLocaleString("en-GB"),
-    }),
+    translate("placeSheet.errors.notesTooLong", { limit: MAX_NOTES_LENGTH }),
   );
 
 export const latitudeSchema = z

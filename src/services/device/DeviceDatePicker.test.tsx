@@ -19,7 +19,6 @@ function buildPicker() {
 }
 
 afterEach(() => {
-  screen.unmount();
   onChange.mockClear();
   jest.restoreAllMocks();
 });
