@@ -83,7 +83,9 @@ test("search ignores accents and opens a result", async ({ page }) => {
 test("scrolling a long list reaches its oldest place", async ({ page }) => {
   await openApp(page, "/lists");
   await runDevCommand(page, "loadLargeJournal", 120);
-  await runDevCommand(page, "createPlaces", [{ title: "Oldest", visitedAt: "1999-01-01", countryCode: "FR" }]);
+  await runDevCommand(page, "createPlaces", [
+    { title: "Oldest", visitedAt: "1999-01-01", countryCode: "FR" },
+  ]);
   await getButton(page, "All places, 121 places").click();
 
   await page.getByTestId("place-list").hover();

@@ -22,7 +22,9 @@ test("an empty journal and unknown links", async ({ page }) => {
   await captureRoute(page, `/lists/${BUILT_IN_LIST_IDS.nature}`, "list-places-empty");
   await captureRoute(page, "/lists/unknown", "list-places-not-found");
   await captureRoute(page, "/stats", "stats-empty");
-  await runDevCommand(page, "createPlaces", [{ title: "Mid-Atlantic", latitude: 35, longitude: -40, geocodeState: "done" }]);
+  await runDevCommand(page, "createPlaces", [
+    { title: "Mid-Atlantic", latitude: 35, longitude: -40, geocodeState: "done" },
+  ]);
   await captureScreenshot(page, "stats-no-country");
   await captureRoute(page, "/stats/FR", "country-places-empty");
   await captureRoute(page, "/list-editor?id=unknown", "list-editor-not-found");
@@ -84,8 +86,14 @@ test.describe("a small phone", () => {
     await runDevCommand(page, "loadSampleJournal");
     await runDevCommand(page, "loadLargeJournal", 10_000);
     const name = "Second-hand bookshops we must go back to";
-    const { id } = (await runDevCommand(page, "createList", { name, color: "#D1477F" })) as { id: string };
-    const titles = ["A very long afternoon ".repeat(5), "伏見稲荷大社の千本鳥居を夜明けに歩く", "مقهى الفيشاوي في خان الخليلي"];
+    const { id } = (await runDevCommand(page, "createList", { name, color: "#D1477F" })) as {
+      id: string;
+    };
+    const titles = [
+      "A very long afternoon ".repeat(5),
+      "伏見稲荷大社の千本鳥居を夜明けに歩く",
+      "مقهى الفيشاوي في خان الخليلي",
+    ];
     await runDevCommand(
       page,
       "createPlaces",

@@ -6,7 +6,9 @@ import { renderApp } from "../renderApp";
 test("the empty map shows its hint", async () => {
   await renderApp();
 
-  expect(await screen.findByText("Long-press the map or import photos to add your first place.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Long-press the map or import photos to add your first place."),
+  ).toBeOnTheScreen();
   expect(getPlaceMarkers()).toEqual([]);
 });
 

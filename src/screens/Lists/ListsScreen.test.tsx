@@ -10,6 +10,8 @@ import { buildPlaceFields, createPlaces } from "../../../test/factories";
 import { pressButton } from "../../../test/pressButton";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
 
+jest.mock("react-native-sortables", () => jest.requireActual("../../../test/fakes/fakeSortables"));
+
 const { nature } = BUILT_IN_LIST_IDS;
 
 let runtime: TestRuntime;
@@ -53,7 +55,9 @@ describe("the overview", () => {
 
     act(() => void createPlaces(runtime.journal, 1));
     await advanceTimers(REFRESH_INTERVAL_MS);
-    expect(screen.getByLabelText("All places, 0 places", { includeHiddenElements: true })).toBeTruthy();
+    expect(
+      screen.getByLabelText("All places, 0 places", { includeHiddenElements: true }),
+    ).toBeTruthy();
 
     act(() => router.navigate("/lists"));
     expect(screen.getByRole("button", { name: "All places, 1 place" })).toBeOnTheScreen();

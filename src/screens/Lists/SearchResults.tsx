@@ -1,5 +1,6 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { memo, useMemo, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { useAnnouncement } from "@/components/useAnnouncement";
@@ -17,11 +18,13 @@ function NoResults(): ReactElement {
   const title = translate("lists.search.noResultsTitle");
   useAnnouncement(title);
   return (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={title}
-      message={translate("lists.search.noResultsMessage")}
-    />
+    <View testID="no-search-results">
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={title}
+        message={translate("lists.search.noResultsMessage")}
+      />
+    </View>
   );
 }

@@ -17,7 +17,9 @@ async function openStats(places: Partial<NewPlace>[], initialUrl = "/stats") {
 }
 
 function getTotals() {
-  return screen.getAllByLabelText(/^\d+ (countr|cit|place)\w*$/).map(({ props }) => props["aria-label"]);
+  return screen
+    .getAllByLabelText(/^\d+ (countr|cit|place)\w*$/)
+    .map(({ props }) => props["aria-label"]);
 }
 
 test("an empty journal shows zeros and a hint", async () => {
@@ -38,7 +40,12 @@ test("lists the 10 latest visits", async () => {
   await openStats(years.map((year) => ({ title: `Trip ${year}`, visitedAt: `${year}-05-01` })));
 
   const titles = screen.getAllByText(/^Trip/).map(({ props }) => props.children);
-  expect(titles).toEqual(years.slice(2).reverse().map((year) => `Trip ${year}`));
+  expect(titles).toEqual(
+    years
+      .slice(2)
+      .reverse()
+      .map((year) => `Trip ${year}`),
+  );
 });
 
 test.each([
