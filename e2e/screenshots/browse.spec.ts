@@ -36,7 +36,7 @@ test("the sample journal", async ({ page }) => {
   await expect(page.getByRole("button", { name: "All places, 40 places" })).toBeVisible();
   await captureScreenshot(page, "lists");
 
-  await page.getByRole("searchbox").fill("cafe");
+  await page.getByRole("searchbox").fill("light");
   await captureScreenshot(page, "search");
   await page.getByRole("searchbox").fill("zanzibar");
   await captureScreenshot(page, "search-no-results");
@@ -69,6 +69,9 @@ test("the sample journal", async ({ page }) => {
   await pressButton(page, "Back");
   await pressButton(page, /^All places,/);
   await captureScreenshot(page, "list-places-all");
+  await page.getByTestId("place-list").hover();
+  await page.mouse.wheel(0, 1_100);
+  await captureScreenshot(page, "list-places-scrolled");
 
   await captureRoute(page, "/stats", "stats");
   await pressButton(page, "Show all");

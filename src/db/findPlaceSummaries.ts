@@ -17,6 +17,7 @@ const summaryColumns = {
   latitude: placesTable.latitude,
   longitude: placesTable.longitude,
   city: placesTable.city,
+  notes: placesTable.notes,
   listIds: placesTable.listIds,
   photoId: placesTable.photoId,
 };

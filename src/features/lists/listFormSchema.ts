@@ -16,7 +16,8 @@ export const listNameSchema = z
     translate("lists.editor.errors.nameTooLong", { limit: MAX_LIST_NAME_LENGTH }),
   );
 
-function normalizeName(name: string): string {
+/** Two lists have the same name when these values are equal. */
+export function normalizeListName(name: string): string {
   return name.normalize("NFC").toLowerCase();
 }
 
@@ -28,12 +29,12 @@ export function createListFormSchema(
   lists: readonly List[],
   editedList?: List,
 ): z.ZodType<ListFormValues, ListFormValues> {
-  const usedNames = new Set(lists.map((list) => normalizeName(list.name)));
-  if (editedList) usedNames.delete(normalizeName(editedList.name));
+  const usedNames = new Set(lists.map((list) => normalizeListName(list.name)));
+  if (editedList) usedNames.delete(normalizeListName(editedList.name));
 
   return z.object({
     name: listNameSchema.refine(
-      (name) => !usedNames.has(normalizeName(name)),
+      (name) => !usedNames.has(normalizeListName(name)),
       translate("lists.editor.errors.nameInUse"),
     ),
     color: z.string(),

@@ -1,5 +1,5 @@
 import { router, useNavigation } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 
 import type { List } from "@/db/records";
 import { usePremiumGate } from "@/features/premium/usePremiumGate";
@@ -13,9 +13,11 @@ export function useCreateList(): () => Promise<List | null> {
   const { journal } = useRuntime();
   const gate = usePremiumGate();
   const navigation = useNavigation();
+  const isEditorOpen = useRef(false);
 
   return useCallback(async () => {
-    if (!(await gate.ensureAllowance("lists"))) return null;
+    if (!(await gate.ensureAllowance("lists")) || isEditorOpen.current) return null;
+    isEditorOpen.current = true;
 
     let createdList: List | null = null;
     const unsubscribeFromJournal = journal.subscribe(({ lists, hasPendingRecords }) => {
@@ -26,6 +28,7 @@ export function useCreateList(): () => Promise<List | null> {
       const unsubscribeFromFocus = navigation.addListener("focus", () => {
         unsubscribeFromFocus();
         unsubscribeFromJournal();
+        isEditorOpen.current = false;
         resolve(createdList);
       });
       router.navigate("/list-editor");

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ScrollViewProps } from "react-native";
 
 import { CardSegment } from "@/components/Card";
 import { SectionHeader } from "@/components/SectionHeader";
@@ -14,15 +14,16 @@ import { groupByYear, type PlaceListItem } from "./groupByYear";
 import { appendNextPage, readPages, type PlacePages } from "./placePages";
 import { PlaceRow } from "./PlaceRow";
 
-type PlaceListProps = {
+export type PlaceListProps = {
   /** Must be memoised. A new filter scrolls the list to its start. */
   filter: PlaceFilter;
   header?: ReactElement;
   emptyState: ReactElement;
+  onScroll?: ScrollViewProps["onScroll"];
 };
 
 /** The places that match `filter`, grouped by year, virtualised and read a page at a time. */
-export function PlaceList({ filter, header, emptyState }: PlaceListProps): ReactElement {
+export function PlaceList({ filter, header, emptyState, onScroll }: PlaceListProps): ReactElement {
   const { database } = useRuntime().journal;
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   const [{ places }, setPages] = usePlacesQuery(
@@ -32,6 +33,18 @@ export function PlaceList({ filter, header, emptyState }: PlaceListProps): React
     ),
   );
   const items = useMemo(() => groupByYear(places), [places]);
+
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<PlaceListItem>) =>
+      item.type === "year" ? (
+        <SectionHeader title={item.year} />
+      ) : (
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <PlaceRow place={item.place} impliedYear={item.year} searchTerms={filter.searchTerms} />
+        </CardSegment>
+      ),
+    [filter],
+  );
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -47,6 +60,7 @@ export function PlaceList({ filter, header, emptyState }: PlaceListProps): React
       getItemType={getItemType}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
+      onScroll={onScroll}
       onEndReached={() => setPages((current) => appendNextPage(database, filter, current))}
       onEndReachedThreshold={2}
       // Anchoring would scroll new search results to a row that the old results also had.
@@ -55,15 +69,6 @@ export function PlaceList({ filter, header, emptyState }: PlaceListProps): React
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
-  );
-}
-
-function renderItem({ item }: ListRenderItemInfo<PlaceListItem>): ReactElement {
-  if (item.type === "year") return <SectionHeader title={item.year} />;
-  return (
-    <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-      <PlaceRow place={item.place} impliedYear={item.year} />
-    </CardSegment>
   );
 }
 

@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 
 import { Row } from "@/components/Row";
 import type { PlaceSummary } from "@/db/findPlaceSummaries";
+import { findNotesExcerpt } from "@/features/search/findNotesExcerpt";
 import { formatLongDate, toCalendarDate } from "@/lib/calendarDate";
 import { formatDegrees } from "@/lib/coordinates";
 import { getCountryName } from "@/lib/countries";
@@ -16,11 +17,16 @@ type PlaceRowProps = {
   place: PlaceSummary;
   /** The year that the date leaves out. The default is the current year. */
   impliedYear?: string;
+  /** When only the notes match one of these, the row quotes them instead of the location. */
+  searchTerms?: readonly string[];
 };
 
-export function PlaceRow({ place, impliedYear }: PlaceRowProps): ReactElement {
+export function PlaceRow({ place, impliedYear, searchTerms }: PlaceRowProps): ReactElement {
   const today = toCalendarDate(useRuntime().services.clock.now());
   const location = formatLocation(place);
+  const excerpt =
+    searchTerms && findNotesExcerpt(place.notes, `${place.title} ${location}`, searchTerms);
+  const subtitle = excerpt ?? location;
 
   function openPlace(): void {
     Keyboard.dismiss();
@@ -30,9 +36,9 @@ export function PlaceRow({ place, impliedYear }: PlaceRowProps): ReactElement {
   return (
     <Row
       title={place.title}
-      subtitle={location}
+      subtitle={subtitle}
       value={formatVisitDate(place.visitedAt, today, impliedYear)}
-      aria-label={[place.title, location, formatLongDate(place.visitedAt)].join(", ")}
+      aria-label={[place.title, subtitle, formatLongDate(place.visitedAt)].join(", ")}
       emphasis="strong"
       numberOfLines={1}
       leading={<PlaceThumbnail place={place} />}

@@ -13,7 +13,7 @@ export const lists = {
     noResultsMessage: "Check the spelling, or try a title, city, country or word from your notes.",
   },
   reorder: {
-    hint: "Drag a handle to reorder. The map’s filters follow this order.",
+    hint: "Drag to reorder. The map’s filters follow along.",
     moveUp: "Move up",
     moveDown: "Move down",
     position: "%{name} is now %{position} of %{total}",

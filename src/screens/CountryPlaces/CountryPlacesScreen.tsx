@@ -3,8 +3,8 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { useMemo, type ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
-import { PlaceList } from "@/features/placeList/PlaceList";
+import { PlaceListScreen } from "@/features/placeList/PlaceListScreen";
+import { getCountryName } from "@/lib/countries";
 import { translate } from "@/locales/translate";
 
 import { CountryPlacesHeader } from "./CountryPlacesHeader";
@@ -24,13 +24,13 @@ export function CountryPlacesScreen(): ReactElement {
   );
 
   return (
-    <Screen hasTabBar isScrollable={false} onBack={returnToStats}>
-      <PlaceList
-        filter={filter}
-        header={<CountryPlacesHeader countryCode={countryCode} />}
-        emptyState={emptyState}
-      />
-    </Screen>
+    <PlaceListScreen
+      title={getCountryName(countryCode)}
+      onBack={returnToStats}
+      filter={filter}
+      header={<CountryPlacesHeader countryCode={countryCode} />}
+      emptyState={emptyState}
+    />
   );
 }
 

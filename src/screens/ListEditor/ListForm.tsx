@@ -1,17 +1,19 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ColorSwatches } from "@/components/ColorSwatches";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { Field } from "@/components/Field";
+import { IconTile } from "@/components/IconTile";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
 import { MAX_LIST_NAME_LENGTH, type List } from "@/db/records";
+import { getListIcon } from "@/features/lists/getListIcon";
 import { createListFormSchema, type ListFormValues } from "@/features/lists/listFormSchema";
 import { pickListColor } from "@/features/lists/pickListColor";
 import { usePremiumGate } from "@/features/premium/usePremiumGate";
@@ -20,7 +22,7 @@ import { translate } from "@/locales/translate";
 import { useLists } from "@/state/useLists";
 import { useRuntime } from "@/state/useRuntime";
 import { LIST_COLORS } from "@/theme/palette";
-import { SPACING } from "@/theme/tokens";
+import { DURATIONS_MS, SPACING } from "@/theme/tokens";
 
 /** Edits `list`, or creates a list without it. */
 export function ListForm({ list }: { list?: List }): ReactElement {
@@ -28,13 +30,20 @@ export function ListForm({ list }: { list?: List }): ReactElement {
   const { lists } = useLists();
   const gate = usePremiumGate();
   const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
-  const { control, handleSubmit, setError, formState } = useForm<ListFormValues>({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm<ListFormValues>({
     resolver: zodResolver(createListFormSchema(lists, list)),
     defaultValues: { name: list?.name ?? "", color: list?.color ?? pickListColor(lists) },
   });
   const { errors, isDirty, isSubmitting } = formState;
   const { field: nameField } = useController({ control, name: "name" });
   const { field: colorField } = useController({ control, name: "color" });
+
+  // `autoFocus` would scroll to the field while the sheet is still below the window.
+  useEffect(() => {
+    if (list) return;
+    const timer = setTimeout(() => setFocus("name"), DURATIONS_MS.slow);
+    return () => clearTimeout(timer);
+  }, [list, setFocus]);
 
   const saveList = handleSubmit(async (values) => {
     Keyboard.dismiss();
@@ -84,22 +93,29 @@ export function ListForm({ list }: { list?: List }): ReactElement {
           />
         )}
         <TextField
+          ref={nameField.ref}
           label={translate("lists.editor.name")}
           placeholder={translate("lists.editor.namePlaceholder")}
           value={nameField.value}
           onChangeText={nameField.onChange}
           error={errors.name?.message}
           characterLimit={MAX_LIST_NAME_LENGTH}
-          autoFocus={!list}
+          trailing={
+            <View style={styles.preview}>
+              <IconTile icon={getListIcon(list?.id)} color={colorField.value} />
+            </View>
+          }
           enterKeyHint="done"
         />
         <Field label={translate("lists.editor.color")}>
-          <ColorSwatches
-            label={translate("lists.editor.color")}
-            swatches={LIST_COLORS}
-            value={colorField.value}
-            onChange={colorField.onChange}
-          />
+          <View style={styles.swatches}>
+            <ColorSwatches
+              label={translate("lists.editor.color")}
+              swatches={LIST_COLORS}
+              value={colorField.value}
+              onChange={colorField.onChange}
+            />
+          </View>
         </Field>
       </Sheet>
       <ConfirmDialog
@@ -115,4 +131,9 @@ export function ListForm({ list }: { list?: List }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.lg, paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingTop: SPACING.xs },
+  preview: { marginRight: SPACING.sm },
+  // Eight full touch targets fit in one row on a 375 pt phone.
+  swatches: { marginHorizontal: -SPACING.md },
+});

@@ -11,7 +11,7 @@ import { usePlacesQuery } from "@/state/usePlacesQuery";
 import { useRuntime } from "@/state/useRuntime";
 
 /** Describes `list`, or the whole journal without it. */
-export function ListPlacesHeader({ list }: { list?: List }): ReactElement {
+export function ListPlacesHeader({ list, title }: { list?: List; title: string }): ReactElement {
   const { stores } = useRuntime();
   const showOnMap = useShowOnMap();
   const listId = list?.id ?? null;
@@ -30,7 +30,7 @@ export function ListPlacesHeader({ list }: { list?: List }): ReactElement {
     <>
       <PlaceListHeading
         leading={<ListTile list={list} />}
-        title={list?.name ?? translate("lists.allPlaces")}
+        title={title}
         subtitle={countryCount > 0 ? translate("lists.summary", { places, countries }) : places}
       />
       <PlaceListMap pins={pins} onShowOnMap={() => showOnMap({ listId })} />

@@ -10,7 +10,7 @@ import type { List } from "@/db/records";
 import { ALL_PLACES_ID } from "@/features/lists/allPlacesId";
 import { ListMenu } from "@/features/lists/ListMenu";
 import { ListNotFound } from "@/features/lists/ListNotFound";
-import { PlaceList } from "@/features/placeList/PlaceList";
+import { PlaceListScreen } from "@/features/placeList/PlaceListScreen";
 import { translate } from "@/locales/translate";
 import { useLists } from "@/state/useLists";
 
@@ -33,6 +33,7 @@ export function ListPlacesScreen(): ReactElement {
 /** Shows the places of `list`, or every place without it. */
 function ListPlaces({ list }: { list?: List }): ReactElement {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const title = list?.name ?? translate("lists.allPlaces");
   const listId = list?.id;
   const filter = useMemo(() => ({ listId }), [listId]);
 
@@ -53,10 +54,13 @@ function ListPlaces({ list }: { list?: List }): ReactElement {
   );
 
   return (
-    <Screen hasTabBar isScrollable={false} onBack={returnToLists} actions={menuButton}>
-      <PlaceList
+    <>
+      <PlaceListScreen
+        title={title}
+        onBack={returnToLists}
+        actions={menuButton}
         filter={filter}
-        header={<ListPlacesHeader list={list} />}
+        header={<ListPlacesHeader list={list} title={title} />}
         emptyState={emptyState}
       />
       {list && (
@@ -67,7 +71,7 @@ function ListPlaces({ list }: { list?: List }): ReactElement {
           onDeleted={returnToLists}
         />
       )}
-    </Screen>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
+import { BUILT_IN_LIST_IDS, BUILT_IN_LISTS } from "@/db/builtInLists";
 import { REFRESH_INTERVAL_MS } from "@/state/createPlacesQuery";
 import { PALETTE } from "@/theme/palette";
 
@@ -173,6 +173,45 @@ describe("the editor", () => {
       expect(screen.getByLabelText("List name")).toHaveDisplayValue("Beaches");
       expect(getListNames()).not.toContain("Beaches");
     });
+  });
+});
+
+describe("New list in the New Place sheet", () => {
+  async function startNewList() {
+    await renderApp({ runtime, initialUrl: "/place/new?latitude=48.85&longitude=2.35" });
+    await typeText("Title", "Café");
+    await pressButton("New list");
+  }
+
+  async function saveNewList() {
+    await typeText("List name", "Coffee");
+    await pressButton("Create list");
+  }
+
+  test("selects the new list", async () => {
+    await startNewList();
+    await saveNewList();
+
+    expect(screen.getByRole("checkbox", { name: "Coffee" })).toBeChecked();
+  });
+
+  test("keeps the draft through a purchase at the free limit", async () => {
+    ["First", "Second"].forEach(createList);
+    await startNewList();
+    await pressButton("Buy yearly");
+    await saveNewList();
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Café");
+    expect(screen.getByRole("checkbox", { name: "Coffee" })).toBeChecked();
+  });
+
+  test("does not select a list that sync pulled meanwhile", async () => {
+    await startNewList();
+    const pulledList = { ...BUILT_IN_LISTS[0]!, id: "pulled", name: "Pulled", builtIn: false };
+    act(() => runtime.journal.lists.write([pulledList], { isPending: false }));
+    await pressButton("Close");
+
+    expect(screen.getByRole("checkbox", { name: "Pulled" })).not.toBeChecked();
   });
 });
 

@@ -28,7 +28,6 @@ export function ListsScreen(): ReactElement {
     <>
       <Button
         variant="text"
-        isCompact
         label={translate(isEditing ? "common.done" : "lists.edit")}
         onPress={() => setIsEditing(!isEditing)}
       />
@@ -42,12 +41,7 @@ export function ListsScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      title={translate("lists.title")}
-      hasLargeTitle
-      isScrollable={false}
-      actions={!isSearching && actions}
-    >
+    <Screen title={translate("lists.title")} hasLargeTitle isScrollable={false} actions={actions}>
       {isEditing ? (
         <SortableLists />
       ) : (

@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: 14,
   },
-  name: { width: 116 },
+  name: { width: "35%" },
   bar: { flex: 1 },
 });
