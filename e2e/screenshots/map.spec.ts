@@ -9,10 +9,9 @@ const WESTERN_EUROPE = { latitude: 49, longitude: 4.5 };
 const PARIS = { latitude: 48.8566, longitude: 2.3522 };
 const CASCAIS = { latitude: 38.7, longitude: -9.42 };
 
-// The globe stays still, so that every run captures the same side.
-test.use({ contextOptions: { reducedMotion: "reduce" } });
-
 async function showGlobe(page: Page): Promise<void> {
+  // The globe stays still, so that every run captures the same side.
+  await page.emulateMedia({ reducedMotion: "reduce" });
   await page.getByRole("button", { name: "Show globe" }).click();
   await expect(page.getByRole("button", { name: "Globe", exact: true })).toHaveAttribute(
     "aria-busy",

@@ -5,7 +5,7 @@ export const map = {
   showFlatMap: "Show map",
   importPhotos: "Import photos",
   emptyHint: "Long-press the map or import photos to add your first place.",
-  emptyListHint: "Nothing in %{name} yet. Long-press the map to add a place.",
+  emptyListHint: "Nothing in %{name} yet.\nLong-press the map to add a place.",
   offline: "Offline — map tiles may be missing.",
   addAtCenter: "Add a place at the centre of the map",
   draftPin: "New pin",

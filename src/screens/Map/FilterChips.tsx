@@ -36,7 +36,7 @@ function FadingChip({ scrollOffset, clearWidth, layout, onLayout, children }: Fa
   const fadeStyle = useAnimatedStyle(() => {
     if (!layout || clearWidth === 0) return { opacity: 1 };
     const shownWidth = scrollOffset.get() + clearWidth - layout.x;
-    return { opacity: interpolate(shownWidth, [0, layout.width], [0, 1], Extrapolation.CLAMP) };
+    return { opacity: interpolate(shownWidth, [0, layout.width], [0.2, 1], Extrapolation.CLAMP) };
   });
 
   return (

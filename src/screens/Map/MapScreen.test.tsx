@@ -102,7 +102,7 @@ describe("pins", () => {
 
   it("renders at most one marker and no polygon when one of 5,000 places is renamed", async () => {
     const { journal, places } = await renderMap(buildGrid(5000, 0.05));
-    await moveCamera({ center: { latitude: 49.9, longitude: 1.6 }, zoom: 8 });
+    await moveCamera({ center: { latitude: 50.6, longitude: 0.6 }, zoom: 8 });
     await advanceTimers(1000);
     expect(getPlaceMarkers().length).toBeGreaterThan(20);
     expect(getFilledCountryCodes()).toEqual(["FR"]);
@@ -267,7 +267,7 @@ describe("a new place", () => {
     await moveCamera({ center: TOKYO });
     const action = screen.getByRole("button", { name: "Add a place at the centre of the map" });
 
-    act(() => action.props.onAccessibilityAction({ nativeEvent: { actionName: "activate" } }));
+    await act(async () => action.props.onAccessibilityAction());
     await advanceTimers(1000);
 
     expect(getDraftMarker().props.coordinate).toEqual(TOKYO);

@@ -75,7 +75,7 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
   card: {
     width: "100%",
     maxWidth: 420,
-    maxHeight: "55%",
+    maxHeight: "60%",
     overflow: "hidden",
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
