@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreenshot } from "../support/captureScreenshot";
-import { getMainMap, longPressMap, moveCamera } from "../support/map";
+import { getMainMap, longPressMap, moveCamera, showGlobe } from "../support/map";
 import { openApp, runDevCommand } from "../support/preview";
 import { expect, test } from "../support/test";
 
@@ -9,27 +9,23 @@ const WESTERN_EUROPE = { latitude: 49, longitude: 4.5 };
 const PARIS = { latitude: 48.8566, longitude: 2.3522 };
 const CASCAIS = { latitude: 38.7, longitude: -9.42 };
 
-async function showGlobe(page: Page): Promise<void> {
-  // The globe stays still, so that every run captures the same side.
+/** A still globe shows the same side in every run. */
+async function showStillGlobe(page: Page): Promise<void> {
   await page.emulateMedia({ reducedMotion: "reduce" });
-  await page.getByRole("button", { name: "Show globe" }).click();
-  await expect(page.getByRole("button", { name: "Globe", exact: true })).toHaveAttribute(
-    "aria-busy",
-    "false",
-  );
+  await showGlobe(page);
 }
 
 test("the map and the globe", async ({ page }) => {
   await openApp(page);
   await captureScreenshot(page, "map-empty");
-  await showGlobe(page);
+  await showStillGlobe(page);
   await captureScreenshot(page, "globe-empty");
   await page.getByRole("button", { name: "Show map" }).click();
 
   await runDevCommand(page, "loadSampleJournal");
   await moveCamera(getMainMap(page), WESTERN_EUROPE, 4);
   await captureScreenshot(page, "map");
-  await showGlobe(page);
+  await showStillGlobe(page);
   await captureScreenshot(page, "globe");
   await page.getByRole("radio", { name: "Nature" }).click();
   await captureScreenshot(page, "globe-filtered");
@@ -45,6 +41,19 @@ test("the map and the globe", async ({ page }) => {
   await captureScreenshot(page, "map-city");
 });
 
+test("the map styles", async ({ page }) => {
+  await openApp(page);
+  await runDevCommand(page, "loadSampleJournal");
+  await runDevCommand(page, "grantPremium");
+  await moveCamera(getMainMap(page), WESTERN_EUROPE, 4);
+  for (const style of ["Standard", "Satellite", "Terrain", "Antique"]) {
+    await page.getByRole("tab", { name: "Settings" }).click();
+    await page.getByRole("radio", { name: style }).click();
+    await page.getByRole("tab", { name: "Map" }).click();
+    await captureScreenshot(page, `map-style-${style.toLowerCase()}`);
+  }
+});
+
 test("the map with a new pin", async ({ page }) => {
   await openApp(page);
   await longPressMap(page, CASCAIS, 8);
@@ -58,7 +67,7 @@ test("the map with a large journal", async ({ page }) => {
   await runDevCommand(page, "goOffline");
   await moveCamera(getMainMap(page), WESTERN_EUROPE, 4);
   await captureScreenshot(page, "map-clustered-offline");
-  await showGlobe(page);
+  await showStillGlobe(page);
   await captureScreenshot(page, "globe-large-journal");
 });
 
@@ -82,6 +91,6 @@ test("the map on a small phone", async ({ page }) => {
   await page.getByRole("button", { name: "4 places here" }).click();
   await captureScreenshot(page, "map-places-here-small");
   await page.getByRole("button", { name: "Close" }).click();
-  await showGlobe(page);
+  await showStillGlobe(page);
   await captureScreenshot(page, "globe-small");
 });

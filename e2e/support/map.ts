@@ -41,3 +41,11 @@ export async function longPressMap(page: Page, coordinate: Coordinate, zoom = 5)
 export function getCountryFill(page: Page, countryCode: string): Locator {
   return getMainMap(page).getByTestId(`country-fill-${countryCode}`).first();
 }
+
+/** Switches to the globe and returns it once it is drawn. */
+export async function showGlobe(page: Page): Promise<Locator> {
+  await page.getByRole("button", { name: "Show globe" }).click();
+  const globe = page.getByRole("button", { name: "Globe", exact: true });
+  await globe.locator("canvas").waitFor();
+  return globe;
+}

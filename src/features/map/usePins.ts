@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useStore } from "zustand";
 
 import type { Pin } from "@/db/records";
@@ -8,6 +8,7 @@ import { filterPins } from "./filterPins";
 
 /** Returns the pins in the list `listId`, or all of them when it is null. */
 export function usePins(listId: string | null): readonly Pin[] {
-  const pins = useStore(useRuntime().stores.pins, (state) => state.pins);
+  // Deferred, so that a burst of writes such as an import yields to the screen that shows it.
+  const pins = useDeferredValue(useStore(useRuntime().stores.pins, (state) => state.pins));
   return useMemo(() => filterPins(pins, listId), [pins, listId]);
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
@@ -66,7 +67,9 @@ function runFrames(count) {
 async function tapGlobe(offset = 0) {
   const { size } = screen.UNSAFE_getByType(Globe).props;
   const point = { x: (size / 2) * (1 + offset * SPHERE_SCALE), y: size / 2 };
-  await act(async () => fireGestureHandler(getByGestureTestId("globe-tap"), [point]));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("globe-tap"), [{ state: State.ACTIVE, ...point }]),
+  );
 }
 
 it("shows the journal's totals", async () => {

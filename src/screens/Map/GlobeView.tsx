@@ -1,18 +1,18 @@
 import { useIsFocused } from "expo-router";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { Text } from "@/components/Text";
-import { type JournalStats, readJournalStats } from "@/db/readJournalStats";
+import { readJournalStats } from "@/db/readJournalStats";
 import type { Pin } from "@/db/records";
 import { Globe } from "@/features/globe/Globe";
 import { SKY_COLORS } from "@/features/globe/globeColors";
 import { useLayoutSize } from "@/features/map/useLayoutSize";
 import type { Coordinate } from "@/lib/coordinates";
 import { translate } from "@/locales/translate";
-import { type JournalQuery, useJournalQuery } from "@/state/useJournalQuery";
+import { usePlacesQuery } from "@/state/usePlacesQuery";
 import { useRuntime } from "@/state/useRuntime";
 import { SPACING } from "@/theme/tokens";
 import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
@@ -36,14 +36,9 @@ export function GlobeView({ pins, listId }: GlobeViewProps): ReactElement {
   const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   const [size, updateSize] = useLayoutSize(useWindowDimensions());
   const [initialCenter] = useState(stores.camera.getState().center);
-  const statsQuery = useMemo<JournalQuery<JournalStats>>(
-    () => ({
-      read: ({ database }) => readJournalStats(database, listId),
-      isAffectedBy: ({ places }) => places.length > 0,
-    }),
-    [listId],
+  const [{ countryCount, cityCount, placeCount }] = usePlacesQuery(
+    useCallback((database) => readJournalStats(database, listId), [listId]),
   );
-  const { countryCount, cityCount, placeCount } = useJournalQuery(statsQuery);
 
   function openFlatMap(coordinate: Coordinate): void {
     const fitRequest = { coordinates: [coordinate], maxZoom: COUNTRY_ZOOM };

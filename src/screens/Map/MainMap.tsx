@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -41,7 +41,7 @@ export function MainMap({ pins, isHidden }: MainMapProps): ReactElement {
     () => ({ ...NO_PADDING, top: insets.top + TOP_BAR_HEIGHT }),
     [insets.top],
   );
-  const paddedSize = getPaddedSize(size, restingPadding);
+  const paddedSize = useMemo(() => getPaddedSize(size, restingPadding), [size, restingPadding]);
   const mainCamera = useMainCamera(paddedSize);
   const { mapRef, camera, markReady, moveCamera, saveCamera } = mainCamera;
   const [initialCamera] = useState(camera);
@@ -64,11 +64,14 @@ export function MainMap({ pins, isHidden }: MainMapProps): ReactElement {
     void startNewPlace(coordinate);
   }
 
-  function openCluster(cluster: PinGroup): void {
-    const clusterCamera = findClusterCamera(cluster.pins, camera.zoom, paddedSize);
-    if (clusterCamera) moveCamera(clusterCamera);
-    else setListedPins(cluster.pins);
-  }
+  const openCluster = useCallback(
+    (cluster: PinGroup) => {
+      const clusterCamera = findClusterCamera(cluster.pins, camera.zoom, paddedSize);
+      if (clusterCamera) moveCamera(clusterCamera);
+      else setListedPins(cluster.pins);
+    },
+    [camera.zoom, paddedSize, moveCamera],
+  );
 
   return (
     <View aria-hidden={isHidden} onLayout={updateSize} style={StyleSheet.absoluteFill}>

@@ -25,7 +25,10 @@ const PinMarker = memo(function PinMarker({ pin }: { pin: Pin }) {
   );
 });
 
-export function PinMarkers({ groups, onClusterPress }: PinMarkersProps): ReactNode {
+export const PinMarkers = memo(function PinMarkers({
+  groups,
+  onClusterPress,
+}: PinMarkersProps): ReactNode {
   return groups.map((group) => {
     const [firstPin] = group.pins;
     return firstPin && group.pins.length === 1 ? (
@@ -34,4 +37,4 @@ export function PinMarkers({ groups, onClusterPress }: PinMarkersProps): ReactNo
       <ClusterMarker key={group.key} cluster={group} onPress={() => onClusterPress(group)} />
     );
   });
-}
+});
