@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 
 import { PARIS } from "./factories";
-import { getMainMap, getPlaceMarkers, longPressMap } from "./mapQueries";
+import { getPlaceMarkers, longPressMap } from "./mapQueries";
 
 import "../index";
 
@@ -15,6 +15,8 @@ jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,
   default: {
+    executionEnvironment: "bare",
+    linkingUri: "",
     expoConfig: jest
       .requireActual("../app.config")
       .createAppConfig(() => "https://api.example.org"),
@@ -24,8 +26,8 @@ jest.mock("expo-sqlite", () => jest.requireActual("./fakes/expoSqlite"));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-media-library", () => ({}));
 jest.mock("react-native-maps", () => {
-  const { MapView, ...components } = jest.requireActual("./fakes/FakeMap").fakeMapComponents;
-  return { __esModule: true, default: MapView, PROVIDER_GOOGLE: "google", ...components };
+  const { MapView, Marker, Polygon } = jest.requireActual("./fakes/FakeMap").fakeMapComponents;
+  return { __esModule: true, default: MapView, PROVIDER_GOOGLE: "google", Marker, Polygon };
 });
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -45,7 +47,7 @@ async function renderProductionEntry() {
 
 test("shows the map through the Google provider", async () => {
   await renderProductionEntry();
-  expect(screen.UNSAFE_getByProps({ provider: "google" })).toContainElement(getMainMap());
+  expect(screen.UNSAFE_getByProps({ provider: "google" }).props.testID).toBe("main-map");
 });
 
 test("saves a place through the device adapters", async () => {
