@@ -10,7 +10,7 @@ it("fills a country of 5 places with the chosen colour at opacity 0.5", async ()
   createPlaces(runtime.journal, 5, { ...TOKYO, ...TOKYO_ADDRESS });
   await renderApp({ runtime });
 
-  await act(async () => fireEvent.press(screen.getByLabelText(/^Settings/)));
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Settings" })));
   await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Green" })));
   await act(async () => fireEvent.press(screen.getByLabelText(/^Map(,|$)/)));
 
