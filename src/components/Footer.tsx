@@ -3,6 +3,9 @@ import { View } from "react-native";
 
 import { createStyles } from "@/theme/createStyles";
 import { SPACING } from "@/theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
+
+import { MaxFontScaleContext } from "./Text";
 
 type FooterProps = {
   children: ReactNode;
@@ -19,7 +22,7 @@ export function Footer({ children, bottomInset, onHeightChange }: FooterProps): 
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

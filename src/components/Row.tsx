@@ -20,6 +20,8 @@ export type RowProps = {
   subtitle?: string;
   /** Muted text at the end of the row, before `trailing`. */
   value?: string;
+  /** Shown opposite the title, or below it when both do not fit on one line. */
+  badge?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -37,6 +39,7 @@ export function Row({
   title,
   subtitle,
   value,
+  badge,
   leading,
   trailing,
   hasChevron = false,
@@ -53,14 +56,17 @@ export function Row({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text
-          {...TITLE_STYLES[emphasis]}
-          color={isDisabled ? "textMuted" : titleColor}
-          numberOfLines={numberOfLines}
-          style={styles.text}
-        >
-          {title}
-        </Text>
+        <View style={!!badge && styles.titleLine}>
+          <Text
+            {...TITLE_STYLES[emphasis]}
+            color={isDisabled ? "textMuted" : titleColor}
+            numberOfLines={numberOfLines}
+            style={styles.text}
+          >
+            {title}
+          </Text>
+          {badge}
+        </View>
         {!!subtitle && (
           <Text
             variant="caption"
@@ -111,8 +117,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+  },
   // Keeps a right-to-left title beside its leading picture.
-  text: { textAlign: "left" },
+  text: { flexShrink: 1, textAlign: "left" },
   value: { maxWidth: "45%" },
   chevron: { marginLeft: -SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { createContext, type ReactElement, useContext } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
 import type { ColorRole } from "@/theme/colors";
@@ -19,6 +19,9 @@ type TextProps = NativeTextProps & {
   isTabular?: boolean;
 };
 
+/** Lowers the limit on text scaling for an area that cannot scroll. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
 export function Text({
   variant = "body",
   color = "text",
@@ -29,11 +32,12 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isTitle = variant === "largeTitle" || variant === "title";
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_COMPACT_FONT_SCALE : maxFontScale}
       {...props}
       style={[
         variantStyles[variant],

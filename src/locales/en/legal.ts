@@ -13,7 +13,6 @@ export const legal = {
     geoNames: { title: "GeoNames", body: "Town and region names, adapted · CC BY 4.0" },
     countryCoder: { title: "country-coder", body: "Country borders · ISC licence" },
     naturalEarth: { title: "Natural Earth", body: "Coastlines, through world-atlas · ISC licence" },
-    visionscarto: { title: "Visionscarto", body: "Coastlines · BSD 3-Clause licence" },
     googleMaps: { title: "Google Maps", body: "Maps and street-level views" },
     inter: { title: "Inter", body: "Typeface · SIL Open Font Licence" },
     lucide: { title: "Lucide", body: "Icons · ISC licence" },

@@ -23,7 +23,6 @@ const CREDITS = [
   { key: "geoNames", url: "https://www.geonames.org" },
   { key: "countryCoder", url: "https://github.com/rapideditor/country-coder" },
   { key: "naturalEarth", url: "https://www.naturalearthdata.com" },
-  { key: "visionscarto", url: "https://www.visionscarto.net" },
   { key: "googleMaps", url: "https://www.google.com/help/terms_maps" },
   { key: "inter", url: "https://rsms.me/inter" },
   { key: "lucide", url: "https://lucide.dev" },

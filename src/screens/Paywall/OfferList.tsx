@@ -40,10 +40,10 @@ export function OfferList({
         {PREMIUM_PRODUCTS.map((product) => (
           <View key={product} style={styles.offer}>
             <View style={[styles.radio, styles.skeletonRadio]} />
-            <View style={styles.name}>
+            <View style={styles.details}>
+              <View style={styles.skeleton} />
               <View style={styles.skeleton} />
             </View>
-            <View style={styles.skeleton} />
           </View>
         ))}
       </View>
@@ -103,13 +103,13 @@ function OfferOption({ offer, saving, isSelected, onSelect }: OfferOptionProps):
       style={[styles.offer, isSelected && styles.selectedOffer]}
     >
       <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-      <View style={styles.name}>
-        <Text weight="semibold">{translate(`paywall.products.${product}.name`)}</Text>
-        {saving > 0 && <Badge label={translate("paywall.saving", { percentage: saving })} />}
+      <View style={styles.details}>
+        <View style={styles.name}>
+          <Text weight="semibold">{translate(`paywall.products.${product}.name`)}</Text>
+          {saving > 0 && <Badge label={translate("paywall.saving", { percentage: saving })} />}
+        </View>
+        <Text>{translate(`paywall.products.${product}.price`, { price: displayPrice })}</Text>
       </View>
-      <Text align="right" style={styles.price}>
-        {translate(`paywall.products.${product}.price`, { price: displayPrice })}
-      </Text>
     </Pressable>
   );
 }
@@ -120,8 +120,8 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
-    gap: 10,
-    paddingHorizontal: 14,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
@@ -129,7 +129,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.surface,
   },
   selectedOffer: {
-    paddingHorizontal: 13,
+    paddingHorizontal: spacing.md - 1,
     paddingVertical: spacing.sm - 1,
     borderWidth: 2,
     borderColor: colors.accent,
@@ -143,14 +143,14 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.pill,
   },
   selectedRadio: { borderWidth: 7, borderColor: colors.accent, backgroundColor: colors.surface },
-  name: {
+  details: {
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: spacing.sm,
+    justifyContent: "space-between",
   },
-  price: { maxWidth: "48%" },
+  name: { flexDirection: "row", alignItems: "center", gap: 6 },
   skeleton: {
     width: 84,
     height: 14,

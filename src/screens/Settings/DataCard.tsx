@@ -46,7 +46,7 @@ export function DataCard(): ReactElement {
           key={feature}
           title={translate(`settings.${feature}`)}
           leading={<IconTile icon={icon} />}
-          trailing={!isPremium && <Badge icon={Lock} label={translate("settings.plan.premium")} />}
+          badge={!isPremium && <Badge icon={Lock} label={translate("settings.plan.premium")} />}
           hasChevron={isPremium}
           onPress={() => openFeature(feature)}
         />

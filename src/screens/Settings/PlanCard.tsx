@@ -71,18 +71,20 @@ function PremiumPlanCard(): ReactElement {
         <Sparkles size={22} color={colors.brandHighlight} />
       </View>
       <View style={styles.texts}>
-        <Text role="heading" variant="headline" color="onBrand">
-          {translate("settings.plan.premium")}
-        </Text>
+        <View style={styles.header}>
+          <Text role="heading" variant="headline" color="onBrand">
+            {translate("settings.plan.premium")}
+          </Text>
+          {product && (
+            <Text variant="label" color="onBrand">
+              {translate(`paywall.products.${product}.name`)}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" color="onBrand">
           {translate("settings.plan.premiumUsage", { placeCount })}
         </Text>
       </View>
-      {product && (
-        <Text variant="label" color="onBrand">
-          {translate(`paywall.products.${product}.name`)}
-        </Text>
-      )}
     </View>
   );
 }
