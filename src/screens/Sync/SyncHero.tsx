@@ -40,8 +40,8 @@ export function SyncHero({ summary }: { summary: SyncSummary }): ReactElement {
 function describeProgress(progress: SyncProgress | null): string | null {
   if (progress === null || progress.phase === "checking") return null;
   return translate(`sync.progress.${progress.phase}`, {
-    completed: progress.completedCount.toLocaleString("en-GB"),
-    total: "totalCount" in progress ? progress.totalCount.toLocaleString("en-GB") : "",
+    completed: progress.completedCount,
+    total: "totalCount" in progress ? progress.totalCount : 0,
   });
 }
 
