@@ -7,7 +7,10 @@ import { expect, test } from "../support/test";
 
 const PARIS = { latitude: 48.8566, longitude: 2.3522 };
 
-test("a place with a photo appears on another device without a reload", async ({ page, browser }) => {
+test("a place with a photo appears on another device without a reload", async ({
+  page,
+  browser,
+}) => {
   test.slow();
   const subject = randomUUID();
   const otherContext = await browser.newContext();

@@ -188,7 +188,11 @@ for (const { name, api, issueCode } of IMPLEMENTATIONS) {
     test("refuses a thumbnail that is not an image", async () => {
       const photo = buildPhotoRecord();
       await api.pushRecords(token, [photo]);
-      await expectError(api.uploadThumbnail(token, photo.id, Uint8Array.of(1)), 422, "invalid_image");
+      await expectError(
+        api.uploadThumbnail(token, photo.id, Uint8Array.of(1)),
+        422,
+        "invalid_image",
+      );
     });
 
     test("notifies an install when it connects and after another install's push", async () => {

@@ -8,7 +8,8 @@ import { openApp, runDevCommand } from "../support/preview";
 import { signIn } from "../support/signIn";
 import { expect, test } from "../support/test";
 
-const LONG_TITLE = "清水寺から見た夕焼け、それから三年坂をゆっくり下って祇園まで歩いた長い一日の思い出";
+const LONG_TITLE =
+  "清水寺から見た夕焼け、それから三年坂をゆっくり下って祇園まで歩いた長い一日の思い出";
 
 async function captureState(page: Page, text: string | RegExp, name: string): Promise<void> {
   await expect(page.getByText(text).last()).toBeVisible();

@@ -31,10 +31,13 @@ const REQUESTS: Record<string, (api: SyncApi) => Promise<unknown>> = {
   downloadThumbnail: (api) => api.downloadThumbnail("token", "id"),
 };
 
-it.each(Object.entries(REQUESTS))("%s is unreachable behind a Wi-Fi login page", async (_, send) => {
-  const { api } = createApi(200, "<html>Log in</html>", HTML_HEADERS);
-  await expect(send(api)).rejects.toMatchObject({ code: "unreachable" });
-});
+it.each(Object.entries(REQUESTS))(
+  "%s is unreachable behind a Wi-Fi login page",
+  async (_, send) => {
+    const { api } = createApi(200, "<html>Log in</html>", HTML_HEADERS);
+    await expect(send(api)).rejects.toMatchObject({ code: "unreachable" });
+  },
+);
 
 it.each([
   [401, { code: "unauthorized", message: "Not signed in" }, true],

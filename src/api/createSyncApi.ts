@@ -96,7 +96,7 @@ export function createSyncApi(client: AxiosInstance): SyncApi {
 
 /** With `responseType: "arraybuffer"`, the API's JSON errors also arrive as bytes. */
 function decodeErrorBody(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
-  const isJson = headers["content-type"] === "application/json";
+  const isJson = String(headers["content-type"]).startsWith("application/json");
   return isJson ? JSON.parse(new TextDecoder().decode(body)) : body;
 }
 

@@ -91,7 +91,10 @@ describe("two phones", () => {
     await advanceTime(5_000);
     await setOnline(second, true);
     await advanceTime(5_000);
-    expect(second.journal.places.findById(id)).toMatchObject({ title: "Renamed", ...PARIS_ADDRESS });
+    expect(second.journal.places.findById(id)).toMatchObject({
+      title: "Renamed",
+      ...PARIS_ADDRESS,
+    });
   });
 });
 

@@ -12,7 +12,10 @@ import { buildPhotoRecord, buildPlaceRecord } from "../../../test/sync/wireRecor
 
 const RUN_TIME_MS = 900;
 
-async function pressButton(name: string | RegExp, container: Pick<typeof screen, "getByRole"> = screen) {
+async function pressButton(
+  name: string | RegExp,
+  container: Pick<typeof screen, "getByRole"> = screen,
+) {
   fireEvent.press(container.getByRole("button", { name }));
   await advanceTimers(RUN_TIME_MS);
 }
@@ -52,7 +55,7 @@ describe("signing in", () => {
     await pressButton("Sync off");
     await signIn(runtime);
     await pressButton("Back");
-    expect(screen.getByRole("button", { name: /Synced.*Just now/ })).toBeVisible();
+    expect(screen.getByRole("button", { name: "Synced" })).toHaveTextContent(/Just now/);
   });
 
   it("finishes when the link starts the app", async () => {
@@ -139,7 +142,9 @@ describe("while signed in", () => {
   it.each(["Sign out", "Delete cloud copy"])("counts missing photos before %s", async (action) => {
     const { services } = await renderSignedIn();
     const photo = buildPhotoRecord();
-    services.syncApi.server.getJournal("ada").push([photo, buildPlaceRecord({ photoId: photo.id })]);
+    services.syncApi.server
+      .getJournal("ada")
+      .push([photo, buildPlaceRecord({ photoId: photo.id })]);
     await pressButton("Sync now");
     await pressButton(action);
     expect(getDialog().getByText(/1 photo hasn’t reached this phone yet/)).toBeVisible();
