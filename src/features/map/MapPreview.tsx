@@ -29,8 +29,16 @@ const ESTIMATED_SIZE = { width: 350, height: 160 };
 const WORLD_CAMERA: MapCamera = { center: { latitude: 30, longitude: 10 }, zoom: MIN_ZOOM };
 const TOWN_ZOOM = 11;
 const MAX_MARKER_COUNT = 12;
+const MAX_SAMPLE_SIZE = 500;
 /** A pin stands above its coordinate, so the camera's target lies below the centre. */
 const PADDING = { ...NO_PADDING, top: 28 };
+
+/** Returns evenly spaced pins, which bounds the cost of fitting and grouping them. */
+function takeSample(pins: readonly Pin[]): Pin[] {
+  const length = Math.min(pins.length, MAX_SAMPLE_SIZE);
+  const indexes = Array.from({ length }, (_, index) => Math.floor((index * pins.length) / length));
+  return indexes.flatMap((index) => pins[index] ?? []);
+}
 
 /** A still map fitted to `pins`. It draws at most 12 of them, from the most crowded areas. */
 export function MapPreview({
@@ -47,8 +55,9 @@ export function MapPreview({
   const [size, updateSize] = useLayoutSize(ESTIMATED_SIZE);
 
   const { camera, drawnPins } = useMemo(() => {
-    const camera = fitCamera(pins, getPaddedSize(size, PADDING), maxZoom) ?? WORLD_CAMERA;
-    const visiblePins = findInViewport(pins, { camera, size, padding: PADDING });
+    const sample = takeSample(pins);
+    const camera = fitCamera(sample, getPaddedSize(size, PADDING), maxZoom) ?? WORLD_CAMERA;
+    const visiblePins = findInViewport(sample, { camera, size, padding: PADDING });
     const groups = groupOverlappingPins(visiblePins, camera.zoom).slice(0, MAX_MARKER_COUNT);
     return { camera, drawnPins: groups.flatMap((group) => group.pins.slice(0, 1)) };
   }, [pins, size, maxZoom]);

@@ -3,7 +3,7 @@ import { type Coordinate, formatDegrees } from "@/lib/coordinates";
 
 import { CELL_SIZE, type CellGroup, getColumnCount, groupByCell } from "./groupByCell";
 import { getWorldSize, unprojectPoint } from "./mercator";
-import { findInViewport, type MapViewport } from "./viewport";
+import { createViewportTest, findInViewport, type MapViewport } from "./viewport";
 
 /** What one marker stands for: a single pin, or several that would overlap. */
 export interface PinGroup {
@@ -78,8 +78,13 @@ export function clusterPins(pins: readonly Pin[], viewport: MapViewport): PinGro
   const nearbyPins = findInViewport(pins, viewport, OVERSCAN);
   if (nearbyPins.length <= MAX_UNCLUSTERED_PIN_COUNT) return groupByCoordinate(nearbyPins);
 
-  const visiblePins = findInViewport(nearbyPins, viewport);
-  if (visiblePins.length <= MAX_UNCLUSTERED_PIN_COUNT) return groupByCoordinate(visiblePins);
-
-  return groupOverlappingPins(nearbyPins, viewport.camera.zoom);
+  const isVisible = createViewportTest(viewport);
+  const visiblePins: Pin[] = [];
+  for (const pin of nearbyPins) {
+    if (isVisible(pin)) visiblePins.push(pin);
+    if (visiblePins.length > MAX_UNCLUSTERED_PIN_COUNT) {
+      return groupOverlappingPins(nearbyPins, viewport.camera.zoom);
+    }
+  }
+  return groupByCoordinate(visiblePins);
 }

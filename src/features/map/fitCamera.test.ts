@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { findClusterCamera } from "./findClusterCamera";
 import { fitCamera, MIN_ZOOM, NEIGHBOURHOOD_ZOOM } from "./fitCamera";

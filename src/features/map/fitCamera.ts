@@ -46,7 +46,7 @@ function fitAll(coordinates: readonly Coordinate[], size: Size): MapCamera {
 }
 
 /** Returns the mean position of the most crowded part of the world. */
-export function findDensestCoordinate(coordinates: readonly Coordinate[]): Coordinate | undefined {
+function findDensestCoordinate(coordinates: readonly Coordinate[]): Coordinate | undefined {
   const [densestCell] = groupByCell(coordinates, MIN_ZOOM);
   return densestCell && unprojectPoint(densestCell.center);
 }

@@ -42,12 +42,11 @@ export function getScreenPoint(
   };
 }
 
-/** Returns the coordinates within `margin` points of the viewport, also across the antimeridian. */
-export function findInViewport<Item extends Coordinate>(
-  items: readonly Item[],
+/** Returns a test for lying within `margin` points of the viewport, also across the antimeridian. */
+export function createViewportTest(
   { camera, size, padding = NO_PADDING }: MapViewport,
   margin = 0,
-): Item[] {
+): (coordinate: Coordinate) => boolean {
   const worldSize = getWorldSize(camera.zoom);
   const center = projectCoordinate(camera.center);
   const paddedSize = getPaddedSize(size, padding);
@@ -61,8 +60,14 @@ export function findInViewport<Item extends Coordinate>(
   const north = top <= 0 ? 90 : unprojectPoint({ x: left, y: top }).latitude;
   const south = bottom >= 1 ? -90 : unprojectPoint({ x: left, y: bottom }).latitude;
 
-  return items.filter(
-    ({ latitude, longitude }) =>
-      latitude >= south && latitude <= north && (longitude - west + 360) % 360 <= longitudeSpan,
-  );
+  return ({ latitude, longitude }) =>
+    latitude >= south && latitude <= north && (longitude - west + 360) % 360 <= longitudeSpan;
+}
+
+export function findInViewport<Item extends Coordinate>(
+  items: readonly Item[],
+  viewport: MapViewport,
+  margin = 0,
+): Item[] {
+  return items.filter(createViewportTest(viewport, margin));
 }
