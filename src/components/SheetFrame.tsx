@@ -51,6 +51,9 @@ export function SheetFrame({
       animationConfigs={ANIMATION}
       enableDynamicSizing={false}
       enablePanDownToClose
+      // Over-dragging pads the sheet below the window, and focusing a field can scroll into that.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableContentPanningGesture={isContentPanningEnabled}
       enableBlurKeyboardOnGesture
       onClose={closeOrReopen}
