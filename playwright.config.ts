@@ -26,11 +26,11 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `tsx dev/backend/serve.ts --port ${API_PORT} --preview-origin ${PREVIEW_URL}`,
+      command: `node --import tsx dev/backend/serve.ts --port ${API_PORT} --preview-origin ${PREVIEW_URL}`,
       url: `${API_URL}/health`,
       timeout: 180_000,
       reuseExistingServer: !process.env.CI,
-      gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
+      gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
     },
     {
       command: `expo start dev --dev-client --offline --port ${PREVIEW_PORT}`,
