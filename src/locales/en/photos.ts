@@ -12,7 +12,7 @@ export const photos = {
   request: {
     title: "Turn your photos into places",
     message: "Most photos remember where they were taken. Let Roamink put them on your map.",
-    choose: "You choose which photos become places",
+    choose: "You choose which photos to add",
     details: "Each brings its picture, date and city",
     readOnly: "Your library is never changed",
     action: "Continue",
@@ -37,7 +37,7 @@ export const photos = {
   loading: "Opening your photos",
   failure: {
     title: "Your photos couldn’t be opened",
-    message: "Nothing has been changed. Try again in a moment.",
+    message: "Nothing was changed. Please try again.",
   },
   grid: {
     undated: "No date",

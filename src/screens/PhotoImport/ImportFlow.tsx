@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import Images from "lucide-react-native/icons/images";
-import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
@@ -31,8 +31,6 @@ export function ImportFlow({ isLimited, onAccessChange }: ImportFlowProps): Reac
     stores.filter.getState().listId ?? BUILT_IN_LIST_IDS.memories,
   );
   const { state, startImport, retryImport, cancelImport, resetImport } = useImportRun(listId);
-
-  useEffect(() => locations.clearQueue, [locations]);
 
   async function selectMorePhotos(): Promise<void> {
     await photoLibrary.extendLimitedAccess().catch(photoLibrary.openSettings);

@@ -42,7 +42,7 @@ export function ImportProgress({ state, onCancel }: ImportProgressProps): ReactE
     >
       <ImportMessage
         picture={
-          <PhotoFan size={124}>
+          <PhotoFan>
             {assets.slice(0, FAN_PHOTO_COUNT).map(({ id }) => (
               <Image
                 key={id}

@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { router } from "expo-router";
 import Images from "lucide-react-native/icons/images";
 import MapIcon from "lucide-react-native/icons/map";
@@ -5,16 +6,19 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
 import { IconTile } from "@/components/IconTile";
+import { MapPreview } from "@/features/map/MapPreview";
 import { useShowOnMap } from "@/features/map/useShowOnMap";
 import type { ImportResult } from "@/features/photos/import/importPhotos";
+import { useThumbnailUri } from "@/features/photos/useThumbnailUri";
 import { translate } from "@/locales/translate";
 import { useLists } from "@/state/useLists";
 
 import { ImportLayout } from "./ImportLayout";
 import { ImportMessage } from "./ImportMessage";
+import { FAN_PHOTO_COUNT, PhotoFan } from "./PhotoFan";
 import { SummaryDetails } from "./SummaryDetails";
-import { SummaryPicture } from "./SummaryPicture";
 
 interface ImportSummaryProps {
   result: ImportResult;
@@ -75,7 +79,11 @@ export function ImportSummary({
       <ImportMessage
         picture={
           hasPlaces ? (
-            <SummaryPicture places={places} />
+            <PhotoFan>
+              {places.slice(0, FAN_PHOTO_COUNT).map(({ id, photoId }) => (
+                <Thumbnail key={id} photoId={photoId} />
+              ))}
+            </PhotoFan>
           ) : (
             <View style={styles.icon}>
               <IconTile icon={Images} size={72} />
@@ -90,9 +98,18 @@ export function ImportSummary({
         message={getMessage()}
       >
         <SummaryDetails result={result} />
+        {hasPlaces && (
+          <Card>
+            <MapPreview pins={places} style={styles.map} />
+          </Card>
+        )}
       </ImportMessage>
     </ImportLayout>
   );
 }
 
-const styles = StyleSheet.create({ icon: { alignItems: "center" } });
+function Thumbnail({ photoId }: { photoId: string | null }): ReactElement {
+  return <Image source={useThumbnailUri(photoId)} alt="" style={StyleSheet.absoluteFill} />;
+}
+
+const styles = StyleSheet.create({ icon: { alignItems: "center" }, map: { height: 160 } });

@@ -27,7 +27,7 @@ export function PermissionRequest({ onContinue }: { onContinue: () => void }): R
     >
       <ImportMessage
         picture={
-          <PhotoFan size={124}>
+          <PhotoFan>
             <Landscape name="coast" />
             <Landscape name="mountains" />
             <Landscape name="hills" />

@@ -113,12 +113,12 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
   imported: {
     alignItems: "flex-start",
     justifyContent: "flex-end",
-    padding: 6,
+    padding: spacing.xs,
     backgroundColor: withOpacity(colors.background, 0.4),
   },
   badge: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

@@ -1,15 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { createStyles } from "@/theme/createStyles";
 
-interface PhotoFanProps {
-  /** Up to three pictures that fill their frame. The first lies on top. */
-  children: ReactNode;
-  size: number;
-  style?: StyleProp<ViewStyle>;
-}
-
+const MAX_SIZE = 124;
+const WINDOW_HEIGHT_RATIO = 0.15;
 const POSITIONS = [
   { offset: 0, angle: "0deg", scale: 1 },
   { offset: -0.62, angle: "-10deg", scale: 0.84 },
@@ -18,12 +13,14 @@ const POSITIONS = [
 
 export const FAN_PHOTO_COUNT = POSITIONS.length;
 
-export function PhotoFan({ children, size, style }: PhotoFanProps): ReactElement {
+/** Shows up to three `children` that fill their frame. The first lies on top. */
+export function PhotoFan({ children }: { children: ReactNode }): ReactElement {
+  const size = Math.min(MAX_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const styles = useStyles();
   const pictures = Children.toArray(children);
 
   return (
-    <View aria-hidden style={[styles.fan, { width: size, height: size }, style]}>
+    <View aria-hidden style={[styles.fan, { width: size, height: size }]}>
       {POSITIONS.slice(0, pictures.length).map(({ offset, angle, scale }, index) => (
         <View
           key={angle}

@@ -24,8 +24,7 @@ beforeEach(async () => {
 });
 
 async function openImport() {
-  await renderApp({ runtime });
-  await pressButton("Import photos");
+  await renderApp({ runtime, initialUrl: "/import" });
 }
 
 async function importAllPhotos() {

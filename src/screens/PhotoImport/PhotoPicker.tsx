@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
@@ -44,6 +44,8 @@ export function PhotoPicker({
   );
   const { selectedAssets } = useStore(selection.store);
   const months = useMemo(() => groupAssetsByMonth(library.assets), [library.assets]);
+
+  useEffect(() => locations.clearQueue, [locations]);
 
   /** A fully selected month includes its photos without a location, so the summary counts them. */
   function importSelection(): void {
