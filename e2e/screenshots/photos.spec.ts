@@ -59,13 +59,13 @@ test("picker, progress and summaries", async ({ page }) => {
 
   await runDevCommand(page, "setPhotoFaults", { "sample-5": "hang" });
   await pressButton(page, "Import 5 photos");
-  await captureState(page, "3 of 6", "progress");
+  await captureState(page, "3 of 5", "progress");
   await pressButton(page, "Cancel");
   await captureState(page, "You cancelled", "summary-cancelled");
 
   await runDevCommand(page, "setPhotoFaults", { "sample-5": "error" });
   await runDevCommand(page, "goOffline");
-  await pressButton(page, "Import the other 3 photos");
+  await pressButton(page, "Import the other 2 photos");
   await captureState(page, "couldn’t be imported", "summary-offline-failed");
 
   await runDevCommand(page, "setPhotoFaults", { "sample-5": "storageFull" });

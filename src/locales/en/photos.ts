@@ -72,13 +72,13 @@ export const photos = {
     alreadyAdded: "%{count} already added",
     noLocation: "%{count} without location",
     failed: "%{count} couldn’t be imported",
-    failedHint: "A photo kept in the cloud needs a connection.",
+    failedHint: "Cloud photos need a connection.",
     remaining: "%{count} not imported yet",
     citiesPending: "City names will fill in by themselves once they can be looked up.",
     cancelled: "You cancelled the import. Nothing was lost.",
     storageFull: {
       title: "Your phone is full",
-      message: "Nothing was lost. Free up some space, then try again.",
+      message: "Nothing was lost. Free up space to continue.",
     },
     limitReached: {
       title: "Your free places are used up",
@@ -86,7 +86,7 @@ export const photos = {
     },
     showOnMap: "Show on map",
     retry: { one: "Try 1 photo again", other: "Try %{count} photos again" },
-    resume: { one: "Import the last photo", other: "Import the other %{count} photos" },
+    resume: { one: "Import the remaining photo", other: "Import the other %{count} photos" },
     importMore: "Import more photos",
   },
 };

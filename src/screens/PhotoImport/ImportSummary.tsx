@@ -112,4 +112,4 @@ function Thumbnail({ photoId }: { photoId: string | null }): ReactElement {
   return <Image source={useThumbnailUri(photoId)} alt="" style={StyleSheet.absoluteFill} />;
 }
 
-const styles = StyleSheet.create({ icon: { alignItems: "center" }, map: { height: 160 } });
+const styles = StyleSheet.create({ icon: { alignItems: "center" }, map: { height: 200 } });

@@ -5,6 +5,10 @@ import { createStyles } from "@/theme/createStyles";
 
 const MAX_SIZE = 124;
 const WINDOW_HEIGHT_RATIO = 0.15;
+const PAIR_POSITIONS = [
+  { offset: 0.3, angle: "5deg", scale: 0.95 },
+  { offset: -0.3, angle: "-7deg", scale: 0.9 },
+];
 const POSITIONS = [
   { offset: 0, angle: "0deg", scale: 1 },
   { offset: -0.62, angle: "-10deg", scale: 0.84 },
@@ -18,10 +22,11 @@ export function PhotoFan({ children }: { children: ReactNode }): ReactElement {
   const size = Math.min(MAX_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const styles = useStyles();
   const pictures = Children.toArray(children);
+  const positions = pictures.length === 2 ? PAIR_POSITIONS : POSITIONS.slice(0, pictures.length);
 
   return (
     <View aria-hidden style={[styles.fan, { width: size, height: size }]}>
-      {POSITIONS.slice(0, pictures.length).map(({ offset, angle, scale }, index) => (
+      {positions.map(({ offset, angle, scale }, index) => (
         <View
           key={angle}
           style={[

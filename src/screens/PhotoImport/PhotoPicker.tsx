@@ -25,7 +25,8 @@ interface PhotoPickerProps {
   onListChange: (listId: string) => void;
   /** Given while access is limited. */
   onSelectMore?: () => void;
-  onImport: (assets: readonly LibraryAsset[]) => void;
+  /** `noLocationCount` is the number of photos that "Select all" had to leave out. */
+  onImport: (assets: readonly LibraryAsset[], noLocationCount: number) => void;
 }
 
 export function PhotoPicker({
@@ -47,12 +48,11 @@ export function PhotoPicker({
 
   useEffect(() => locations.clearQueue, [locations]);
 
-  /** A fully selected month includes its photos without a location, so the summary counts them. */
   function importSelection(): void {
-    const skippedAssets = months
+    const noLocationCount = months
       .filter(({ assets }) => selection.isFullySelected(assets))
-      .flatMap(({ assets }) => assets.filter(({ id }) => !selectedAssets.has(id)));
-    onImport([...selectedAssets.values(), ...skippedAssets]);
+      .flatMap(({ assets }) => assets.filter((asset) => !selection.isSelectable(asset))).length;
+    onImport([...selectedAssets.values()], noLocationCount);
   }
 
   return (

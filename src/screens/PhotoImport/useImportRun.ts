@@ -15,9 +15,11 @@ export interface RunningImport {
 
 type ImportState = { phase: "idle" } | RunningImport | { phase: "finished"; result: ImportResult };
 
+type ImportTotals = Pick<ImportResult, "places" | "alreadyAddedCount" | "noLocationCount">;
+
 interface ImportRun {
   state: ImportState;
-  startImport(assets: readonly LibraryAsset[]): void;
+  startImport(assets: readonly LibraryAsset[], noLocationCount: number): void;
   /** Imports the failed and remaining assets of `result`, and adds the outcome to it. */
   retryImport(result: ImportResult): Promise<void>;
   cancelImport(): void;
@@ -32,10 +34,7 @@ export function useImportRun(listId: string): ImportRun {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function runImport(
-    assets: readonly LibraryAsset[],
-    previous?: ImportResult,
-  ): Promise<void> {
+  async function runImport(assets: readonly LibraryAsset[], previous: ImportTotals): Promise<void> {
     // A second tap can arrive before the progress replaces the button.
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
@@ -55,12 +54,13 @@ export function useImportRun(listId: string): ImportRun {
 
     controllerRef.current = null;
     if (result.places.length > 0) playSaveHaptic();
-    setState({ phase: "finished", result: previous ? mergeResults(previous, result) : result });
+    setState({ phase: "finished", result: addTotals(result, previous) });
   }
 
   return {
     state,
-    startImport: (assets) => void runImport(assets),
+    startImport: (assets, noLocationCount) =>
+      void runImport(assets, { places: [], alreadyAddedCount: 0, noLocationCount }),
     async retryImport(result) {
       if (!(await gate.ensureAllowance("places"))) return;
       await runImport([...result.failedAssets, ...result.remainingAssets], result);
@@ -70,11 +70,11 @@ export function useImportRun(listId: string): ImportRun {
   };
 }
 
-function mergeResults(previous: ImportResult, retry: ImportResult): ImportResult {
+function addTotals(result: ImportResult, previous: ImportTotals): ImportResult {
   return {
-    ...retry,
-    places: [...previous.places, ...retry.places],
-    alreadyAddedCount: previous.alreadyAddedCount + retry.alreadyAddedCount,
-    noLocationCount: previous.noLocationCount + retry.noLocationCount,
+    ...result,
+    places: [...previous.places, ...result.places],
+    alreadyAddedCount: previous.alreadyAddedCount + result.alreadyAddedCount,
+    noLocationCount: previous.noLocationCount + result.noLocationCount,
   };
 }

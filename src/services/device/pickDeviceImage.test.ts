@@ -6,7 +6,13 @@ import { pickDeviceImage } from "./pickDeviceImage";
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 
 function mockPickedAsset(fields: Partial<ImagePickerAsset>) {
-  const asset = { uri: "file:///cache/picked.jpg", width: 4032, height: 3024, ...fields };
+  const asset: ImagePickerAsset = {
+    type: "image",
+    uri: "file:///cache/picked.jpg",
+    width: 4032,
+    height: 3024,
+    ...fields,
+  };
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
 }
 
@@ -44,6 +50,12 @@ test("returns null when the user cancels", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await pickDeviceImage()).toBeNull();
+});
+
+test("rejects a file that is not an image", async () => {
+  mockPickedAsset({ type: null, uri: "content://documents/1" });
+
+  await expect(pickDeviceImage()).rejects.toThrow("type null");
 });
 
 test("deletes the picker's copy on release", async () => {

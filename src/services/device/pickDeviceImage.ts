@@ -12,6 +12,8 @@ export async function pickDeviceImage(): Promise<PickedImage | null> {
   });
   const asset = result.assets?.[0];
   if (!asset) return null;
+  // For an unknown type Android returns the user's own file, which `release` must never delete.
+  if (asset.type !== "image") throw new Error(`The picked file has type ${asset.type}, not image`);
 
   const exif = asset.exif ?? {};
   return {
