@@ -6,12 +6,14 @@ import type {
   RawLocation,
 } from "@/services/PhotoLibrary";
 
+type Fault = "error" | "storageFull" | "hang";
+
 export interface SimulatedAsset extends LibraryAsset {
   uri: string;
   exifTime: string | null;
   location: RawLocation | null;
   /** Makes reading the image fail or never finish. */
-  fault?: "error" | "storageFull" | "hang";
+  fault?: Fault;
 }
 
 export interface SimulatedLibraryState {
@@ -24,7 +26,7 @@ export interface SimulatedLibraryState {
   sharedAssetCount: number;
   /** The asset that the picker returns; null cancels it. */
   pickedAssetId: string | null;
-  isListingFailing: boolean;
+  listingFault?: Fault;
 }
 
 export interface SimulatedLibrary extends PhotoLibrary {
@@ -44,7 +46,6 @@ export function createSimulatedLibrary(
     requestResult: "granted",
     sharedAssetCount: 0,
     pickedAssetId: null,
-    isListingFailing: false,
   };
 
   function configure(stateChanges: Partial<SimulatedLibraryState>): void {
@@ -61,10 +62,8 @@ export function createSimulatedLibrary(
 
   async function openAsset(assetId: string): Promise<SimulatedAsset> {
     const asset = getAsset(assetId);
-    if (asset.fault === "error") throw new Error(`Reading asset ${assetId} failed`);
-    if (asset.fault === "storageFull")
-      throw new Error(`Downloading asset ${assetId} failed: ENOSPC`);
-    return asset.fault === "hang" ? new Promise(() => {}) : asset;
+    await simulateFault(asset.fault, `Reading asset ${assetId}`);
+    return asset;
   }
 
   return {
@@ -79,7 +78,7 @@ export function createSimulatedLibrary(
     openSettings: async () => {},
     subscribeToChanges: changes.subscribe,
     async listAssets({ offset, limit }) {
-      if (state.isListingFailing) throw new Error(`Listing assets at offset ${offset} failed`);
+      await simulateFault(state.listingFault, `Listing assets at offset ${offset}`);
       const assetCount = state.permission === "limited" ? state.sharedAssetCount : Infinity;
       return state.assets
         .slice(offset, Math.min(offset + limit, assetCount))
@@ -96,4 +95,10 @@ export function createSimulatedLibrary(
     },
     createThumbnail: renderThumbnail,
   };
+}
+
+async function simulateFault(fault: Fault | undefined, operation: string): Promise<void> {
+  if (fault === "error") throw new Error(`${operation} failed`);
+  if (fault === "storageFull") throw new Error(`${operation} failed: ENOSPC`);
+  if (fault === "hang") await new Promise(() => {});
 }

@@ -29,7 +29,8 @@ test("permission and library states", async ({ page }) => {
     ["limited", "Select more", { permission: "limited" }],
     ["limited-empty", "No photos shared yet", { sharedAssetCount: 0 }],
     ["empty", "No photos yet", { permission: "granted", assets: [] }],
-    ["failure", "couldn’t be opened", { isListingFailing: true }],
+    ["failure", "couldn’t be opened", { listingFault: "error" }],
+    ["loading", "Opening your photos", { listingFault: "hang" }],
   ] as const;
   for (const [name, text, library] of states) {
     await pressButton(page, "Close");

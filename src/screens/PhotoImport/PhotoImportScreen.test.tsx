@@ -89,10 +89,10 @@ describe("the grid", () => {
   });
 
   test("recovers from a failed listing on Retry", async () => {
-    library.configure({ isListingFailing: true });
+    library.configure({ listingFault: "error" });
     await openImport();
 
-    library.configure({ isListingFailing: false });
+    library.configure({ listingFault: undefined });
     await pressButton("Retry");
 
     expect(await findCells()).toHaveLength(3);
