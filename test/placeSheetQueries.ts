@@ -7,15 +7,11 @@ import type { Coordinate } from "@/lib/coordinates";
 import { createTestRuntime, type TestRuntime } from "./createTestRuntime";
 import { PARIS } from "./factories";
 import { longPressMap } from "./mapQueries";
+import { pressButton } from "./pressButton";
 import { advanceTimers, renderApp } from "./renderApp";
 
 export async function dropPin(coordinate: Coordinate = PARIS) {
   await longPressMap(coordinate);
-  await advanceTimers(0);
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
   await advanceTimers(0);
 }
 

@@ -51,9 +51,13 @@ test("new place", async ({ page }) => {
   await pressButton(page, "Save place");
   await captureScreenshot(page, "place-sheet-saved");
 
-  await runDevCommand(page, "navigate", "/place/new?latitude=38.7002&longitude=-9.42");
+  await createPlace(page, { title: "Casa da Guia", latitude: 38.6958, longitude: -9.4452 });
+  await runDevCommand(page, "navigate", "/place/new?latitude=38.696&longitude=-9.4452");
+  await expect(page.getByText(/m away$/)).toBeVisible();
+  await captureScreenshot(page, "place-sheet-nearby");
+
   await pressButton(page, "Save place");
-  await captureScreenshot(page, "place-sheet-nearby-and-title-error");
+  await captureScreenshot(page, "place-sheet-title-error");
 
   await pressButton(page, "Add photo");
   await expect(page.getByRole("button", { name: "Use photo’s location" })).toBeVisible();
@@ -72,6 +76,7 @@ test("address states", async ({ page }) => {
     void page.route("**/geo/reverse*", (route) => resolve(() => route.abort()));
   });
   await longPressMap(page, CASCAIS, 7);
+  await expect(page.getByRole("button", { name: "Save place" })).toBeInViewport({ ratio: 1 });
   await captureScreenshot(page, "place-sheet-address-loading");
 
   const abortRequest = await requestPromise;
@@ -86,13 +91,31 @@ test("edit and move", async ({ page }) => {
   await openApp(page);
   const id = await createPlace(page, { title: "Coffee by the Seine", notes: "Sit outside." });
   await runDevCommand(page, "navigate", `/place/${id}/edit`);
-  await page.getByRole("checkbox", { name: "Memories" }).click();
+  await expect(page.getByText("Paris, Île-de-France, France")).toBeVisible();
   await captureScreenshot(page, "place-sheet-edit");
+
+  await runDevCommand(page, "deletePlace", id);
+  await page.getByRole("checkbox", { name: "Memories" }).click();
   await pressButton(page, "Save place");
+  await captureScreenshot(page, "place-sheet-revive");
+
+  await runDevCommand(page, "failWrites");
+  await pressButton(page, "Bring it back");
+  await expect(page.getByText("Couldn’t save this place")).toBeVisible();
+  await captureScreenshot(page, "place-sheet-write-failure");
+  await runDevCommand(page, "allowWrites");
+  await pressButton(page, "Save place");
+  await pressButton(page, "Bring it back");
   await expect(page.getByText("Changes saved")).toBeVisible();
+  await expect(page.getByText("Changes saved")).toHaveCount(0);
 
   await runDevCommand(page, "navigate", `/place/${id}/move`);
   await captureScreenshot(page, "move-pin");
+  await page.mouse.click(80, 200);
+  await runDevCommand(page, "failWrites");
+  await expect(page.getByText("48.85660, 2.35220")).toBeHidden();
+  await pressButton(page, "Confirm");
+  await captureScreenshot(page, "move-pin-write-failure");
   await pressButton(page, "Cancel");
 
   for (const [name, path] of [
@@ -101,6 +124,9 @@ test("edit and move", async ({ page }) => {
     ["place-sheet-invalid-link", "/place/new?latitude=north"],
   ] as const) {
     await runDevCommand(page, "navigate", path);
+    await expect(page.getByRole("button", { name: "Back to the map" })).toBeInViewport({
+      ratio: 1,
+    });
     await captureScreenshot(page, name);
     await pressButton(page, "Back to the map");
   }

@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { createTestRuntime } from "../createTestRuntime";
 import { buildPlaceFields, PARIS, PARIS_ADDRESS } from "../factories";
-import { dragPickerPin, pressButton } from "../placeSheetQueries";
+import { dragPickerPin } from "../placeSheetQueries";
+import { pressButton } from "../pressButton";
 import { renderApp } from "../renderApp";
 
 it("changes the coordinates and geocodes the address again", async () => {

@@ -26,8 +26,8 @@ export const placeSheet = {
   },
   address: {
     loading: "Finding the address…",
-    offline: "Offline. The address will follow.",
-    unavailable: "The address will follow later.",
+    offline: "Offline. Address to follow",
+    unavailable: "Address to follow",
     openSea: "Open sea",
   },
   coordinates: {

@@ -13,7 +13,8 @@ import {
 } from "../../../test/factories";
 import { OPEN_SEA } from "../../../test/fakes/createFakeGeocodingApi";
 import { moveCamera, pressMap } from "../../../test/mapQueries";
-import { failNextWrite, pressButton } from "../../../test/placeSheetQueries";
+import { failNextWrite } from "../../../test/placeSheetQueries";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 let runtime: TestRuntime;

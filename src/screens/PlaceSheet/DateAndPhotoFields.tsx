@@ -21,7 +21,7 @@ export type DateAndPhotoFieldsProps = {
   onPhotoLoadingChange: (isLoading: boolean) => void;
 };
 
-const MIN_FIELD_WIDTH = 132;
+const MIN_FIELD_WIDTH = 150;
 
 /** The two fields side by side, and one-tap offers from the previous place and the picked photo. */
 export function DateAndPhotoFields({

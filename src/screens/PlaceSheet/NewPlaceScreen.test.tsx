@@ -12,10 +12,10 @@ import {
   failNextWrite,
   fillField,
   pickVisitDate,
-  pressButton,
   readLivePlaces,
   savePlace,
 } from "../../../test/placeSheetQueries";
+import { pressButton } from "../../../test/pressButton";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
 
 let runtime: TestRuntime;
@@ -151,7 +151,7 @@ describe("address line", () => {
 
     await openSheet();
 
-    expect(screen.getByText("The address will follow later.")).toBeOnTheScreen();
+    expect(screen.getByText("Address to follow")).toBeOnTheScreen();
   });
 
   it("names the open sea", async () => {

@@ -1,6 +1,7 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { act, fireEvent } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
+import { BackHandler, Platform } from "react-native";
 
 import { THUMBNAIL_DIRECTORY } from "@/db/photoPaths";
 import type { Place } from "@/db/records";
@@ -8,16 +9,16 @@ import { releasePhoto } from "@/features/photos/releasePhoto";
 
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
 import { buildPlaceFields, TOKYO, TOKYO_ADDRESS } from "../../../test/factories";
-import { pressMap } from "../../../test/mapQueries";
+import { getPlaceMarkers, pressMap, pressMarker } from "../../../test/mapQueries";
 import {
   dropPin,
   failNextWrite,
   fillField,
-  pressButton,
   readLivePlaces,
   relaunchApp,
   savePlace,
 } from "../../../test/placeSheetQueries";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 let runtime: TestRuntime;
@@ -143,6 +144,16 @@ describe("a new place", () => {
       expect(listThumbnails()).toEqual([]);
     });
 
+    it("leaves the deleted place's detail screen", async () => {
+      await savePlace("Café");
+      await pressMarker(getPlaceMarkers()[0]!);
+
+      await pressButton("Undo");
+      await pressButton("Save place");
+
+      expect(screen).toHavePathname("/");
+    });
+
     it("is withdrawn when the next sheet opens", async () => {
       await savePlace("Café");
 
@@ -171,6 +182,37 @@ describe("a new place", () => {
     await savePlace("Ramen");
 
     expect(readLivePlaces(runtime)).toMatchObject([{ visitedAt: "2023-12-30", ...TOKYO }]);
+  });
+});
+
+describe("Android's back button", () => {
+  let addListener: jest.SpyInstance;
+
+  beforeEach(async () => {
+    await renderApp({ runtime });
+    jest.replaceProperty(Platform, "OS", "android");
+    addListener = jest.spyOn(BackHandler, "addEventListener");
+    await dropPin();
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  const pressBack = () => act(() => void addListener.mock.lastCall[1]());
+
+  it("asks before it discards text", async () => {
+    await fillField("Title", "Café");
+
+    pressBack();
+
+    expect(screen.getByText("Discard this place?")).toBeOnTheScreen();
+  });
+
+  it("returns from the expanded map to the sheet", async () => {
+    await pressButton("Expand map");
+
+    pressBack();
+
+    expect(getTitleField()).toBeOnTheScreen();
   });
 });
 

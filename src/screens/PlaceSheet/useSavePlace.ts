@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useRef, useState } from "react";
 
 import { useSnackbar } from "@/components/useSnackbar";
@@ -30,6 +31,8 @@ export function useSavePlace(onSaved: () => void): PlaceSaver {
 
   function reopenAsDraft(place: Place, draft: PlaceDraft): void {
     revertToDraft(runtime, place, draft);
+    // The snackbar follows the user to the screens of the place that is now deleted.
+    if (router.canDismiss()) router.dismissAll();
     openDraft(draft);
   }
 
