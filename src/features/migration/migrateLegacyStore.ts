@@ -1,0 +1,113 @@
+import { PENDING_ADDRESS } from "@/db/createPlaceRepository";
+import type { PhotoRef, Place } from "@/db/records";
+import { EPOCH_TIMESTAMP, toTimestamp } from "@/db/timestamps";
+import { toCalendarDate } from "@/lib/calendarDate";
+import type { ReportProgress } from "@/lib/ReportProgress";
+import type { Runtime } from "@/state/createRuntime";
+
+import { convertLegacyText } from "./convertLegacyText";
+import { importLegacyPhoto } from "./importLegacyPhoto";
+import { createLegacyEntryParser, readLegacyStore, type LegacyEntry } from "./readLegacyStore";
+import { resolveLegacyList } from "./resolveLegacyList";
+
+/** The counts include the places that an interrupted run has already stored. */
+export interface MigrationResult {
+  placeCount: number;
+  missingPhotoCount: number;
+  shortenedNotesCount: number;
+  /** One name, which can be empty, for each entry without a valid position. */
+  unusableNames: string[];
+}
+
+interface ConvertedEntry {
+  place: Omit<Place, "listIds">;
+  photo: PhotoRef | null;
+  category: string;
+}
+
+// Each commit copies the pins store, so a fixed number of commits keeps the total time linear.
+const BATCH_COUNT = 50;
+
+/**
+ * Carries the legacy places into the journal, and never modifies the legacy store. A run after an
+ * interrupted one skips the stored ids. Resolves to null when there is nothing to carry over.
+ */
+export async function migrateLegacyStore(
+  runtime: Runtime,
+  reportProgress: ReportProgress,
+): Promise<MigrationResult | null> {
+  const storedEntries = (await readLegacyStore(runtime.services.keyValueStorage)) ?? [];
+  const result = storedEntries.length > 0 && (await migrate(runtime, storedEntries, reportProgress));
+  await runtime.stores.settings.update({ migrationDone: true });
+  return result || null;
+}
+
+async function migrate(
+  runtime: Runtime,
+  storedEntries: readonly unknown[],
+  reportProgress: ReportProgress,
+): Promise<MigrationResult> {
+  const parseEntry = createLegacyEntryParser();
+  const batchSize = Math.ceil(storedEntries.length / BATCH_COUNT);
+  const batch: ConvertedEntry[] = [];
+  const result: MigrationResult = {
+    placeCount: 0,
+    missingPhotoCount: 0,
+    shortenedNotesCount: 0,
+    unusableNames: [],
+  };
+
+  for (const [index, storedEntry] of storedEntries.entries()) {
+    await reportProgress(index, storedEntries.length);
+    const entry = parseEntry(storedEntry);
+    const { coordinate } = entry;
+    if (!coordinate) {
+      result.unusableNames.push(entry.name);
+      continue;
+    }
+
+    let place: ConvertedEntry["place"] | undefined = runtime.journal.places.findById(entry.placeId);
+    if (!place) {
+      const photo = entry.photoUri ? await importLegacyPhoto(runtime, entry) : null;
+      place = { ...buildPlace(runtime, entry), ...coordinate, photoId: photo?.id ?? null };
+      batch.push({ place, photo, category: entry.category });
+      if (batch.length === batchSize) commitBatch(runtime, batch.splice(0));
+    }
+    result.placeCount += 1;
+    if (entry.photoUri && place.photoId === null) result.missingPhotoCount += 1;
+    if (convertLegacyText(entry).isShortened) result.shortenedNotesCount += 1;
+  }
+  commitBatch(runtime, batch);
+  return result;
+}
+
+function buildPlace(
+  { services }: Runtime,
+  entry: LegacyEntry,
+): Omit<Place, "listIds" | "latitude" | "longitude" | "photoId"> {
+  const now = services.clock.now();
+  const { title, notes } = convertLegacyText(entry);
+  return {
+    ...PENDING_ADDRESS,
+    id: entry.placeId,
+    title,
+    notes,
+    visitedAt: entry.date ?? toCalendarDate(now),
+    source: "legacy",
+    createdAt: toTimestamp(now),
+    updatedAt: EPOCH_TIMESTAMP,
+    deletedAt: null,
+  };
+}
+
+function commitBatch({ journal }: Runtime, batch: readonly ConvertedEntry[]): void {
+  const listIdsByCategory = new Map<string, string[]>();
+  journal.transact(() => {
+    for (const { place, photo, category } of batch) {
+      const listIds = listIdsByCategory.get(category) ?? resolveLegacyList(journal, category);
+      listIdsByCategory.set(category, listIds);
+      if (photo) journal.photos.write([photo]);
+      journal.places.write([{ ...place, listIds }]);
+    }
+  });
+}
