@@ -35,17 +35,21 @@ export function useTask(): Task {
     activeRun.current = controller;
     let redrawTime = -Infinity;
 
+    async function showProgress(nextProgress: Progress): Promise<void> {
+      setProgress(nextProgress);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+
     async function reportProgress(completedCount: number, totalCount: number): Promise<void> {
       if (performance.now() - redrawTime >= REDRAW_INTERVAL_MS || completedCount === totalCount) {
-        setProgress({ completedCount, totalCount });
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await showProgress({ completedCount, totalCount });
         redrawTime = performance.now();
       }
       if (controller.signal.aborted) throw new Error("The task was cancelled");
     }
 
     try {
-      await reportProgress(0, 0);
+      await showProgress({ completedCount: 0, totalCount: 0 });
       return { status: "done", value: await work(reportProgress) };
     } catch (error) {
       return controller.signal.aborted ? { status: "cancelled" } : { status: "failed", error };

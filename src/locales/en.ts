@@ -2,6 +2,7 @@ import { backup } from "./en/backup";
 import { colors } from "./en/colors";
 import { common } from "./en/common";
 import { dataExport } from "./en/dataExport";
+import { documents } from "./en/documents";
 import { legal } from "./en/legal";
 import { lists } from "./en/lists";
 import { map } from "./en/map";
@@ -21,6 +22,7 @@ export const en = {
   colors,
   common,
   dataExport,
+  documents,
   legal,
   lists,
   map,

@@ -22,15 +22,18 @@ export function planMerge(
   now: number,
 ): { places: MergePlan<Place>; lists: MergePlan<List> } {
   const localPlaces = journal.places.findByIds(backup.places.map(({ id }) => id));
-  const localLists = journal.lists.findAll().filter((list) => !isUneditedSeed(list));
-  const backupLists = backup.lists.filter((list) => !isUneditedSeed(list));
+  const localLists = journal.lists.findAll();
+  const seedIds = new Set(localLists.filter(isUneditedSeed).map(({ id }) => id));
+  const backupLists = backup.lists.filter(({ id }) => !seedIds.has(id));
+  const lists = planRecords(backupLists, localLists, choice, now);
+  const editedSeeds = backup.lists.filter((list) => seedIds.has(list.id) && !isUneditedSeed(list));
   return {
     places: planRecords(backup.places, localPlaces, choice, now),
-    lists: planRecords(backupLists, localLists, choice, now),
+    lists: { ...lists, records: [...lists.records, ...editedSeeds] },
   };
 }
 
-/** Every phone has the built-in lists, so one that nobody has edited is no duplicate. */
+/** Every phone has the built-in lists, so one that nobody has edited is neither new nor a duplicate. */
 function isUneditedSeed(list: List): boolean {
   return list.builtIn && list.updatedAt === EPOCH_TIMESTAMP;
 }

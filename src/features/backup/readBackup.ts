@@ -7,7 +7,7 @@ import type { PickedDocument } from "@/services/DocumentExchange";
 import type { Runtime } from "@/state/createRuntime";
 
 import { EXPORT_FORMAT_NAME } from "../export/jsonFormat";
-import { BackupError } from "./BackupError";
+import { BackupError, type BackupErrorReason } from "./BackupError";
 import {
   assertCountsWithinLimits,
   BACKUP_FORMAT_NAME,
@@ -38,6 +38,8 @@ interface BackupDraft extends Omit<Backup, "createdAt"> {
   counts?: RecordCounts;
 }
 
+const CONTENT_REASONS = new Set<BackupErrorReason>(["damaged", "truncated", "newerVersion"]);
+
 /** Validates the whole of `document` and changes nothing in the journal. Refusals are `BackupError`s. */
 export async function readBackup(
   runtime: Runtime,
@@ -50,9 +52,10 @@ export async function readBackup(
     return completeBackup(draft);
   } catch (error) {
     removeStagedThumbnails(runtime.services.files, draft.photos);
-    const isMalformed =
-      error instanceof BackupError && (error.reason === "damaged" || error.reason === "truncated");
-    throw isMalformed && !draft.hasFormatName ? new BackupError("notBackup", error.message) : error;
+    // Another app's file can have a "version" or "places" too.
+    const isForeignFile =
+      !draft.hasFormatName && error instanceof BackupError && CONTENT_REASONS.has(error.reason);
+    throw isForeignFile ? new BackupError("notBackup", error.message) : error;
   } finally {
     document.release();
   }

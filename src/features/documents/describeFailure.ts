@@ -9,8 +9,8 @@ export function describeFailure(files: FileStore, error: unknown): string {
   const deviceReason = isStorageFullError(files, error) ? "storageFull" : "unknown";
   const reason = error instanceof BackupError ? error.reason : deviceReason;
   const cause = translate(`documents.failures.${reason}`, {
-    placeCount: MAX_RECORD_COUNTS.places.toLocaleString("en-GB"),
-    listCount: MAX_RECORD_COUNTS.lists.toLocaleString("en-GB"),
+    placeCount: MAX_RECORD_COUNTS.places,
+    listCount: MAX_RECORD_COUNTS.lists,
     gigabyteCount: MAX_BACKUP_BYTE_COUNT / 1e9,
   });
   return `${cause} ${translate("documents.unchanged")}`;

@@ -90,7 +90,8 @@ function parseAngle(text: string, axis: keyof Coordinate): number | null {
 
 /** An instant falls on its day in the device's time zone. Other ISO text names its own day. */
 function parseDate(text: string): CalendarDate | null {
-  const isEpochMilliseconds = /^-?\d{9,14}(\.\d+)?$/.test(text);
+  // A shorter number is more likely seconds or a compact date than a visit in early 1970.
+  const isEpochMilliseconds = /^-?\d{11,14}(\.\d+)?$/.test(text);
   const instant = isEpochMilliseconds ? Number(text) : text.endsWith("Z") ? Date.parse(text) : NaN;
   const date = Number.isNaN(instant) ? text.slice(0, 10) : toCalendarDate(instant);
   return visitDateSchema.safeParse(date).data ?? null;

@@ -19,8 +19,8 @@ export function MigrationProgress({ completedCount, totalCount }: Progress): Rea
       <ProgressBar progress={completedCount / totalCount} label={title} style={styles.bar} />
       <Text color="textMuted" align="center" isTabular>
         {translate("migration.running.progress", {
-          completed: completedCount.toLocaleString("en-GB"),
-          total: totalCount.toLocaleString("en-GB"),
+          completed: completedCount,
+          total: totalCount,
         })}
       </Text>
     </MigrationLayout>

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { SnackbarProvider } from "@/components/SnackbarProvider";
+import { useTemporaryFileCleanUp } from "@/features/documents/useTemporaryFileCleanUp";
 import { GeocodingProvider } from "@/features/geocoding/GeocodingProvider";
 import { PhotosProvider } from "@/features/photos/PhotosProvider";
 import { PremiumProvider } from "@/features/premium/PremiumProvider";
@@ -13,6 +14,7 @@ import { AppearanceProvider } from "./AppearanceProvider";
 import { RootStack } from "./RootStack";
 
 export function RootLayout(): ReactElement {
+  useTemporaryFileCleanUp();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
