@@ -4,7 +4,12 @@ import { notesSchema, titleSchema } from "@/features/places/placeFieldSchemas";
 
 export const PROPERTY_OPTIONS = { seed: 20_261_015, numRuns: 60 };
 
-const SPECIAL_TEXTS = [..."\"',;=+-@<>&\\ \t\r\n\v\u0085\u2028\uFEFF\uFFFF😀", "\r\n", "]]>", "&amp;"];
+const SPECIAL_TEXTS = [
+  ..."\"',;=+-@<>&\\ \t\r\n\v\u0085\u2028\uFEFF\uFFFF😀",
+  "\r\n",
+  "]]>",
+  "&amp;",
+];
 
 const textArbitrary = fc.string({
   unit: fc.oneof(

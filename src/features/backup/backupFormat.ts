@@ -100,7 +100,8 @@ export type BackupPhoto = z.infer<typeof backupPhotoSchema>;
 
 /** The writer applies the limits too, so it never makes a file that a restore refuses. */
 export function assertWithinLimit(name: string, value: number, limit: number): void {
-  if (value > limit) throw new BackupError("tooLarge", `${name} is ${value}; the limit is ${limit}`);
+  if (value > limit)
+    throw new BackupError("tooLarge", `${name} is ${value}; the limit is ${limit}`);
 }
 
 export function assertCountsWithinLimits(counts: RecordCounts): void {

@@ -70,7 +70,10 @@ async function addEntry(runtime: Runtime, draft: BackupDraft, entry: BackupEntry
     case "version":
       draft.version = parseEntry(z.int().positive(), entry);
       if (draft.version > BACKUP_VERSION) {
-        throw new BackupError("newerVersion", `version ${draft.version} is above ${BACKUP_VERSION}`);
+        throw new BackupError(
+          "newerVersion",
+          `version ${draft.version} is above ${BACKUP_VERSION}`,
+        );
       }
       break;
     case "createdAt":

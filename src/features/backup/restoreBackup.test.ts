@@ -27,16 +27,19 @@ async function createBackedUpPhone(photoOverrides = {}) {
 }
 
 describe("duplicates", () => {
-  it.each(["replace", "keep"] as const)("changes nothing on a second restore with %s", async (choice) => {
-    const { text } = await createBackedUpPhone();
-    const runtime = await createTestRuntime();
-    await restoreText(runtime, text);
-    const snapshot = await readJournalSnapshot(runtime);
+  it.each(["replace", "keep"] as const)(
+    "changes nothing on a second restore with %s",
+    async (choice) => {
+      const { text } = await createBackedUpPhone();
+      const runtime = await createTestRuntime();
+      await restoreText(runtime, text);
+      const snapshot = await readJournalSnapshot(runtime);
 
-    await restoreText(runtime, text, choice);
+      await restoreText(runtime, text, choice);
 
-    expect(await readJournalSnapshot(runtime)).toEqual(snapshot);
-  });
+      expect(await readJournalSnapshot(runtime)).toEqual(snapshot);
+    },
+  );
 
   it("counts no built-in list as a duplicate on a new phone", async () => {
     const { runtime, journal } = await createBackedUpPhone();
@@ -146,19 +149,22 @@ describe("all or nothing", () => {
   });
 
   // The first call is in the read, and the others follow each of the two thumbnails' moves.
-  it.each([1, 2, 3])("changes nothing when the app is killed at progress call %d", async (callCount) => {
-    const { reportProgress, killed } = createKillSwitch(callCount);
-    void readBackup(runtime, createPickedDocument(text), reportProgress).then((backup) =>
-      restoreBackup(runtime, backup, "replace", reportProgress),
-    );
-    await killed;
+  it.each([1, 2, 3])(
+    "changes nothing when the app is killed at progress call %d",
+    async (callCount) => {
+      const { reportProgress, killed } = createKillSwitch(callCount);
+      void readBackup(runtime, createPickedDocument(text), reportProgress).then((backup) =>
+        restoreBackup(runtime, backup, "replace", reportProgress),
+      );
+      await killed;
 
-    const relaunched = await createTestRuntime(runtime.services);
-    cleanUpPhotos(relaunched);
-    clearStagingDirectory(relaunched.services.files);
+      const relaunched = await createTestRuntime(runtime.services);
+      cleanUpPhotos(relaunched);
+      clearStagingDirectory(relaunched.services.files);
 
-    expect(await readJournalSnapshot(relaunched)).toEqual(snapshot);
-  });
+      expect(await readJournalSnapshot(relaunched)).toEqual(snapshot);
+    },
+  );
 
   it("changes nothing when the last write of the transaction fails", async () => {
     jest.spyOn(runtime.journal.photos, "write").mockImplementation(() => {

@@ -73,7 +73,9 @@ function commitRecords(
       if (!usedPhotoIds.has(photo.id)) continue;
       const local = journal.photos.findById(photo.id);
       if (movedIds.has(photo.id)) {
-        journal.photos.write([{ ...(local ?? toPhotoRef(photo)), thumbnailState: "pendingUpload" }]);
+        journal.photos.write([
+          { ...(local ?? toPhotoRef(photo)), thumbnailState: "pendingUpload" },
+        ]);
       } else if (!local) {
         journal.photos.write([toPhotoRef(photo)]);
       }

@@ -101,7 +101,9 @@ describe("GPX", () => {
     [51.4779, 0, "51.4779", "0"],
     [0, 32.58, "0", "32.58"],
   ])("writes (%d, %d) as (%s, %s)", async (latitude, longitude, lat, lon) => {
-    expect(parseGpx(await exportPlace("gpx", { latitude, longitude }))).toMatchObject([{ lat, lon }]);
+    expect(parseGpx(await exportPlace("gpx", { latitude, longitude }))).toMatchObject([
+      { lat, lon },
+    ]);
   });
 
   it("drops only the control character from text with markup", async () => {

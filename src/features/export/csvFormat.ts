@@ -5,7 +5,16 @@ import { getCountryName } from "@/lib/countries";
 
 import type { ExportFormat } from "./ExportFormat";
 
-const COLUMNS = ["title", "latitude", "longitude", "city", "country", "visitedAt", "lists", "notes"];
+const COLUMNS = [
+  "title",
+  "latitude",
+  "longitude",
+  "city",
+  "country",
+  "visitedAt",
+  "lists",
+  "notes",
+];
 
 // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
 const BYTE_ORDER_MARK = "\uFEFF";

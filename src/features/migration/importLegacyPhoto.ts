@@ -21,7 +21,11 @@ export async function importLegacyPhoto(
   const uri = rebaseContainerUri(files, photoUri);
   try {
     return await pTimeout(
-      createPhotoFromUri(runtime, { id: photoId, uri, shouldCopyOriginal: uri.startsWith("file:") }),
+      createPhotoFromUri(runtime, {
+        id: photoId,
+        uri,
+        shouldCopyOriginal: uri.startsWith("file:"),
+      }),
       { milliseconds: PHOTO_TIMEOUT_MS },
     );
   } catch (error) {

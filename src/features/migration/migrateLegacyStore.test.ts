@@ -42,8 +42,14 @@ describe("an entry", () => {
   });
 
   it.each<[object, object]>([
-    [{ lat: "48.5", lng: " -2,25 " }, { latitude: 48.5, longitude: -2.25 }],
-    [{ lat: 0, lng: 1e-7 }, { latitude: 0, longitude: 1e-7 }],
+    [
+      { lat: "48.5", lng: " -2,25 " },
+      { latitude: 48.5, longitude: -2.25 },
+    ],
+    [
+      { lat: 0, lng: 1e-7 },
+      { latitude: 0, longitude: 1e-7 },
+    ],
     [{ date: "2025-12-03" }, { visitedAt: "2025-12-03" }],
     [{ date: "2025-12-03T23:30:00-11:00" }, { visitedAt: "2025-12-03" }],
     [{ date: new Date(2025, 11, 3, 23, 30).toISOString() }, { visitedAt: "2025-12-03" }],
@@ -83,15 +89,25 @@ describe("an entry", () => {
   });
 
   it("has the same ids in every release", async () => {
-    const { places } = await migrateEntries([{ ...POSITION, category: "Pubs", photoUri: PHOTO_URI }]);
-    expect(places).toMatchObject([{ id: "9599560b-0059-5bc3-b3c4-8dfa9f3db4e4", photoId: "3659fc14-dd71-57a4-873f-6f9ea2ae5323", listIds: ["916f55b2-af27-5b35-acf5-586d7b46ff2d"] }]);
+    const { places } = await migrateEntries([
+      { ...POSITION, category: "Pubs", photoUri: PHOTO_URI },
+    ]);
+    expect(places).toMatchObject([
+      {
+        id: "9599560b-0059-5bc3-b3c4-8dfa9f3db4e4",
+        photoId: "3659fc14-dd71-57a4-873f-6f9ea2ae5323",
+        listIds: ["916f55b2-af27-5b35-acf5-586d7b46ff2d"],
+      },
+    ]);
   });
 });
 
 describe("a category", () => {
   it("creates one list for all its spellings, beyond the free limit", async () => {
     const categories = ["Pubs", "PUBS ", "Parks", "x".repeat(41)];
-    const { journal } = await migrateEntries(categories.map((category) => ({ ...POSITION, category })));
+    const { journal } = await migrateEntries(
+      categories.map((category) => ({ ...POSITION, category })),
+    );
     const names = journal.lists.findLive().map(({ name }) => name);
     expect(names.slice(4)).toEqual(["Pubs", "Parks", "x".repeat(40)]);
   });
@@ -99,7 +115,9 @@ describe("a category", () => {
 
 describe("a photo", () => {
   it("is carried with its thumbnail", async () => {
-    const { journal, services, places } = await migrateEntries([{ ...POSITION, photoUri: PHOTO_URI }]);
+    const { journal, services, places } = await migrateEntries([
+      { ...POSITION, photoUri: PHOTO_URI },
+    ]);
     const photo = journal.photos.findById(places[0]!.photoId!);
     expect(services.files.exists(photo!.thumbnailPath)).toBe(true);
   });
@@ -134,18 +152,23 @@ describe("a run", () => {
   it("never modifies the legacy store", async () => {
     const entries = [POSITION, { name: "Nowhere" }];
     const { services } = await migrateEntries(entries);
-    expect(await services.keyValueStorage.getItem(LEGACY_STORAGE_KEY)).toBe(JSON.stringify(entries));
+    expect(await services.keyValueStorage.getItem(LEGACY_STORAGE_KEY)).toBe(
+      JSON.stringify(entries),
+    );
   });
 
   it("has nothing to report on a fresh install", async () => {
     expect(await migrateLegacyStore(await createTestRuntime(), ignoreProgress)).toBeNull();
   });
 
-  it.each(['[{"lat":', '{"lat":1}', ""])("leaves migrationDone false for the store %j", async (text) => {
-    const runtime = await createLegacyPhone(text);
-    await expect(migrateLegacyStore(runtime, ignoreProgress)).rejects.toThrow();
-    expect(runtime.stores.settings.getState().migrationDone).toBe(false);
-  });
+  it.each(['[{"lat":', '{"lat":1}', ""])(
+    "leaves migrationDone false for the store %j",
+    async (text) => {
+      const runtime = await createLegacyPhone(text);
+      await expect(migrateLegacyStore(runtime, ignoreProgress)).rejects.toThrow();
+      expect(runtime.stores.settings.getState().migrationDone).toBe(false);
+    },
+  );
 
   it.each([1, 3, 76, 200])("killed at entry %d resumes to the same journal", async (callCount) => {
     const entries = generateLegacyEntries(200).map((entry) => ({ ...entry, photoUri: PHOTO_URI }));

@@ -37,7 +37,8 @@ export async function migrateLegacyStore(
   reportProgress: ReportProgress,
 ): Promise<MigrationResult | null> {
   const storedEntries = (await readLegacyStore(runtime.services.keyValueStorage)) ?? [];
-  const result = storedEntries.length > 0 && (await migrate(runtime, storedEntries, reportProgress));
+  const result =
+    storedEntries.length > 0 && (await migrate(runtime, storedEntries, reportProgress));
   await runtime.stores.settings.update({ migrationDone: true });
   return result || null;
 }

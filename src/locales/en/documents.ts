@@ -14,7 +14,8 @@ export const documents = {
       "A backup holds up to %{placeCount} places, %{listCount} lists and %{gigabyteCount} GB. This one is larger.",
     notBackup: "This file isn’t a Roamink backup. Look for one named “roamink-backup”.",
     export: "This file is an export, which can’t be restored. Look for one named “roamink-backup”.",
-    newerVersion: "This backup comes from a newer version of Roamink. Update the app to restore it.",
+    newerVersion:
+      "This backup comes from a newer version of Roamink. Update the app to restore it.",
     truncated: "This backup is cut short. It may not have finished downloading or copying.",
     damaged: "Part of this backup is damaged. Try another copy of it.",
   },

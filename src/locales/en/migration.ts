@@ -9,7 +9,10 @@ export const migration = {
     message: "Cities and countries will fill in when you’re online.",
   },
   unusable: {
-    title: { one: "1 entry has no usable position", other: "%{count} entries have no usable position" },
+    title: {
+      one: "1 entry has no usable position",
+      other: "%{count} entries have no usable position",
+    },
     names: "%{names}. Still kept in your old data.",
     namesAndMore: "%{names} and %{count} more. Still kept in your old data.",
   },

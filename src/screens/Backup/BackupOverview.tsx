@@ -29,7 +29,7 @@ interface BackupOverviewProps {
 
 export function BackupOverview({ onBackUp, onRestore }: BackupOverviewProps): ReactElement {
   const pins = usePins(null);
-  const lists = useLists();
+  const { lists } = useLists();
   const photoCount = useJournalQuery(PHOTO_COUNT_QUERY);
   const isEmpty = pins.length === 0 && lists.every((list) => list.builtIn);
 

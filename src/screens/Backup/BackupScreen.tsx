@@ -49,7 +49,8 @@ export function BackupScreen(): ReactElement {
   function renderBody(): ReactElement {
     if (restoration.state) return <RestoreStatus {...restoration} state={restoration.state} />;
     const { state } = documentShare;
-    if (!state) return <BackupOverview onBackUp={requestBackup} onRestore={restoration.chooseFile} />;
+    if (!state)
+      return <BackupOverview onBackUp={requestBackup} onRestore={restoration.chooseFile} />;
     return (
       <ShareStatus {...documentShare} state={state} start={requestBackup} textKey="backup.create" />
     );

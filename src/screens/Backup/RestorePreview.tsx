@@ -92,5 +92,7 @@ function describeRecords(placeCount: number, listCount: number): string {
   const places = translate("common.placeCount", { count: placeCount });
   const lists = translate("documents.listCount", { count: listCount });
   if (placeCount === 0) return lists;
-  return listCount === 0 ? places : translate("backup.duplicates.placesAndLists", { places, lists });
+  return listCount === 0
+    ? places
+    : translate("backup.duplicates.placesAndLists", { places, lists });
 }

@@ -21,7 +21,7 @@ import { FormatPicker } from "./FormatPicker";
 export function ExportScreen(): ReactElement {
   const gate = usePremiumGate();
   const pins = usePins(null);
-  const lists = useLists();
+  const { lists } = useLists();
   const [extension, setExtension] = useState<ExportExtension>("csv");
   const documentShare = useDocumentShare(createExportSource(extension));
   const { state } = documentShare;
