@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createTestRuntime } from "../createTestRuntime";
 import { buildPlaceFields, PARIS, TOKYO } from "../factories";
 import { grantPremium } from "../grantPremium";
 import { parseGpx } from "../parseGpx";
+import { pressButton } from "../pressButton";
 import { advanceTimers, renderApp } from "../renderApp";
 
 const COORDINATES = [PARIS, TOKYO, { latitude: -22.9068, longitude: -43.1729 }];
@@ -17,10 +18,6 @@ async function openExport({ isPremium = true, coordinates = COORDINATES } = {}) 
   }
   await renderApp({ runtime, initialUrl: "/export" });
   return runtime.services.documents;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("exports 3 places as 3 GPX waypoints with their coordinates", async () => {
@@ -66,7 +63,8 @@ it("names a full disk, and exports on a retry", async () => {
 it("shares nothing after Cancel", async () => {
   const documents = await openExport();
 
-  await pressButton("Export CSV");
+  // Pressing without advancing the timers holds the export at its first redraw.
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Export CSV" })));
   await pressButton("Cancel");
   await advanceTimers(1_000);
 

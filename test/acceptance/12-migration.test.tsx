@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { LEGACY_STORAGE_KEY } from "@/features/migration/readLegacyStore";
 
@@ -6,17 +6,13 @@ import { generateLegacyEntries } from "../../dev/sample/generateLegacyEntries";
 import { createTestRuntime } from "../createTestRuntime";
 import { PARIS } from "../factories";
 import { getMainMap, getPlaceMarkers, longPressMap } from "../mapQueries";
-import { advanceTimers, renderApp } from "../renderApp";
+import { pressButton } from "../pressButton";
+import { renderApp } from "../renderApp";
 
 async function launchWithLegacyStore(text: string) {
   const runtime = await createTestRuntime();
   await runtime.services.keyValueStorage.setItem(LEGACY_STORAGE_KEY, text);
   return renderApp({ runtime });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTimers(0);
 }
 
 it("brings over 200 places on the free plan, and then a new one opens the paywall", async () => {

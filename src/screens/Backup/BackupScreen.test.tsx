@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { STAGING_DIRECTORY } from "@/features/backup/stagedThumbnails";
 
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
 import { createBackupText, createPhotoPlace } from "../../../test/documents";
 import { grantPremium } from "../../../test/grantPremium";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 let runtime: TestRuntime;
@@ -16,10 +17,6 @@ beforeEach(async () => {
 async function openBackupWithPremium() {
   await grantPremium(runtime);
   await renderApp({ runtime, initialUrl: "/backup" });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it.each(["Create backup", "Choose a backup"])(
