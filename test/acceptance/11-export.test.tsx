@@ -64,8 +64,8 @@ it("shares nothing after Cancel", async () => {
   const documents = await openExport();
 
   // Pressing without advancing the timers holds the export at its first redraw.
-  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Export CSV" })));
-  await pressButton("Cancel");
+  await act(async () => void fireEvent.press(screen.getByRole("button", { name: "Export CSV" })));
+  fireEvent.press(screen.getByRole("button", { name: "Cancel" }));
   await advanceTimers(1_000);
 
   expect(screen.getByRole("button", { name: "Export CSV" })).toBeOnTheScreen();

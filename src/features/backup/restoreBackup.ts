@@ -7,6 +7,7 @@ import type { Runtime } from "@/state/createRuntime";
 
 import { removePhotoFiles } from "../photos/photoFiles";
 import { releasePhoto } from "../photos/releasePhoto";
+import { buildRemotePhoto } from "../sync/mergeRecords";
 import { hasThumbnail } from "./hasThumbnail";
 import { planMerge, type DuplicateChoice } from "./planMerge";
 import type { Backup } from "./readBackup";
@@ -92,14 +93,5 @@ function commitRecords(
 }
 
 function toPhotoRef({ id, takenAt, latitude, longitude }: StagedPhoto): PhotoRef {
-  return {
-    id,
-    takenAt,
-    latitude,
-    longitude,
-    libraryAssetId: null,
-    copiedPath: null,
-    thumbnailPath: buildThumbnailPath(id),
-    thumbnailState: "pendingDownload",
-  };
+  return { ...buildRemotePhoto(id), takenAt, latitude, longitude };
 }
