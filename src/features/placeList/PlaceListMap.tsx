@@ -1,5 +1,5 @@
 import MapIcon from "lucide-react-native/icons/map";
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 
 import { FloatingPill } from "@/components/FloatingPill";
 import type { Pin } from "@/db/records";
@@ -7,14 +7,17 @@ import { MapPreview } from "@/features/map/MapPreview";
 import { translate } from "@/locales/translate";
 import { createStyles } from "@/theme/createStyles";
 
+import { samplePins } from "./samplePins";
+
 type PlaceListMapProps = { pins: readonly Pin[]; onShowOnMap: () => void };
 
 export function PlaceListMap({ pins, onShowOnMap }: PlaceListMapProps): ReactElement | null {
   const styles = useStyles();
+  const previewPins = useMemo(() => samplePins(pins), [pins]);
   if (pins.length === 0) return null;
 
   return (
-    <MapPreview pins={pins} hasFills style={styles.map}>
+    <MapPreview pins={previewPins} hasFills style={styles.map}>
       <FloatingPill
         icon={MapIcon}
         label={translate("lists.showOnMap")}
