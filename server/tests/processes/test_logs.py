@@ -14,7 +14,9 @@ def test_logs_hold_no_coordinates_text_or_tokens(start_server, device):
 
     remote_device.push(place, place | {"latitude": 91})
     remote_device.request("GET", geo_path)
-    remote_device.request("GET", "/auth/callback?state=unknown&code=sign-in-code")
+    remote_device.request(
+        "GET", "/auth/callback?state=unknown&code=sign-in-code", allow_redirects=False
+    )
     with socketio.SimpleClient() as client:
         auth = {"token": device.token}
         client.connect(

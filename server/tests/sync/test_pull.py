@@ -1,11 +1,20 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import select, text
 
+from roamink.database import db
+from roamink.models import Journal
+from roamink.sync.pull import read_page
 from roamink.sync.schemas import PullResponse
 from tests.support.database import execute_sql
 from tests.support.device import Device
 from tests.support.records import LATER, create_list, create_photo, create_place
+
+READ_ROW_COUNT = text(
+    "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables"
+    " WHERE relname = 'sync_records'"
+)
 
 
 def request_pull(device, since):
@@ -51,6 +60,17 @@ def test_tag_of_an_empty_journal_finds_its_first_record(device):
     device.push(place)
 
     assert device.pull_page(change_tag)["records"] == [place]
+
+
+def test_page_of_a_new_journal_reads_only_its_own_rows(app, device):
+    for _ in range(4):
+        device.push(*[create_place() for _ in range(500)])
+
+    with app.app_context():
+        previous_row_count = db.session.scalar(READ_ROW_COUNT)
+        read_page(db.session.scalar(select(Journal.id)), since="", limit=500)
+
+        assert db.session.scalar(READ_ROW_COUNT) - previous_row_count == 501
 
 
 def test_responds_410_to_a_tag_ahead_of_the_counter(device, database_url):
