@@ -22,6 +22,7 @@ import { createStyles } from "@/theme/createStyles";
 
 const DAYS_PER_WEEK = 7;
 const WEEK_COUNT = 6;
+const MAX_FONT_SCALE = 1.2;
 
 /** Stands in for the inline calendar of iOS. */
 export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactElement {
@@ -54,6 +55,7 @@ export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactEl
         <View style={[styles.day, isSelected && styles.selectedDay]}>
           <Text
             isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={isSelected ? "onAccent" : unselectedColor}
             weight={isSelected || isToday(day) ? "semibold" : "regular"}
           >
@@ -69,8 +71,13 @@ export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactEl
       <View style={styles.header}>
         {renderStepButton(ChevronsLeft, "Previous year", -12)}
         {renderStepButton(ChevronLeft, "Previous month", -1)}
-        <Text weight="semibold" align="center" style={styles.month}>
-          {format(month, "MMMM yyyy")}
+        <Text
+          weight="semibold"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.month}
+        >
+          {format(month, "MMM yyyy")}
         </Text>
         {renderStepButton(ChevronRight, "Next month", 1)}
         {renderStepButton(ChevronsRight, "Next year", 12)}
@@ -78,7 +85,7 @@ export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactEl
       <View style={styles.grid}>
         {days.slice(0, DAYS_PER_WEEK).map((day) => (
           <View key={day.getDay()} style={[styles.cell, styles.weekday]}>
-            <Text variant="micro" color="textMuted">
+            <Text variant="micro" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {format(day, "EEE").toUpperCase()}
             </Text>
           </View>

@@ -30,7 +30,7 @@ test("new place", async ({ page }) => {
   await pressButton(page, /^Edit coordinates/);
   await captureScreenshot(page, "place-sheet-coordinates");
   await page.getByLabel("Latitude").fill("138.7");
-  await pressButton(page, "Move pin here");
+  await pressButton(page, "Done");
   await captureScreenshot(page, "place-sheet-coordinates-error");
   await pressButton(page, "Cancel");
 

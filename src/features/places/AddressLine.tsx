@@ -43,7 +43,6 @@ export function AddressLine({
         variant="caption"
         weight={isResolved ? "medium" : "regular"}
         color={isResolved ? "text" : "textMuted"}
-        numberOfLines={2}
         style={styles.address}
       >
         {isResolved
@@ -95,6 +94,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   symbol: { minWidth: 20, alignItems: "center" },
   spinner: { transform: [{ scale: 0.75 }] },
-  address: { flex: 1 },
+  address: { flex: 1, paddingVertical: SPACING.xs },
   coordinates: { minHeight: MIN_TOUCH_SIZE, maxWidth: "44%", justifyContent: "center" },
 });

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, type ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { z } from "zod";
 
 import { Text } from "@/components/Text";
@@ -22,6 +22,7 @@ type CoordinatesDialogProps = {
 
 const AXES = ["latitude", "longitude"] as const;
 const MAX_TEXT_LENGTH = 100;
+const MIN_FIELD_WIDTH = 120;
 // The numeric keypads of iOS have no minus sign.
 const KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
@@ -42,6 +43,7 @@ export function CoordinatesDialog({
   onConfirm,
   onCancel,
 }: CoordinatesDialogProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(typedCoordinateSchema),
     defaultValues: formatAxes(coordinate),
@@ -54,7 +56,6 @@ export function CoordinatesDialog({
   return (
     <FormDialog
       title={translate("placeSheet.coordinates.title")}
-      confirmLabel={translate("placeSheet.coordinates.confirm")}
       onConfirm={submit}
       onCancel={onCancel}
     >
@@ -85,7 +86,7 @@ export function CoordinatesDialog({
                 maxLength={MAX_TEXT_LENGTH}
                 autoCorrect={false}
                 selectTextOnFocus
-                style={styles.field}
+                style={{ flex: 1, minWidth: MIN_FIELD_WIDTH * fontScale }}
               />
             )}
           />
@@ -100,6 +101,5 @@ function formatAxes({ latitude, longitude }: Coordinate): Record<keyof Coordinat
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: "row", gap: SPACING.md, marginTop: SPACING.xs },
-  field: { flex: 1 },
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md, marginTop: SPACING.xs },
 });

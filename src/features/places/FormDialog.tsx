@@ -8,10 +8,10 @@ import { Overlay } from "@/components/Overlay";
 import { Text } from "@/components/Text";
 import { translate } from "@/locales/translate";
 import { createStyles } from "@/theme/createStyles";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
 
 type FormDialogProps = {
   title: string;
-  confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
   children: ReactNode;
@@ -20,7 +20,6 @@ type FormDialogProps = {
 /** A dialog that holds inputs and stays above the keyboard. */
 export function FormDialog({
   title,
-  confirmLabel,
   onConfirm,
   onCancel,
   children,
@@ -38,14 +37,14 @@ export function FormDialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </Text>
           {children}
         </ScrollView>
         <View style={styles.actions}>
           <Button variant="text" label={translate("common.cancel")} onPress={onCancel} />
-          <Button isCompact label={confirmLabel} onPress={onConfirm} style={styles.confirm} />
+          <Button isCompact label={translate("common.done")} onPress={onConfirm} />
         </View>
       </View>
     </Overlay>
@@ -64,9 +63,9 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
   content: { gap: spacing.sm, paddingTop: spacing.xl, paddingHorizontal: spacing.lg },
   actions: {
     flexDirection: "row",
+    flexWrap: "wrap",
     justifyContent: "flex-end",
     gap: spacing.md,
     padding: spacing.lg,
   },
-  confirm: { flexShrink: 1 },
 }));

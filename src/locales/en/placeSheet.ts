@@ -4,7 +4,7 @@ export const placeSheet = {
   save: "Save place",
   fields: {
     title: "Title",
-    titlePlaceholder: "Name this place",
+    titlePlaceholder: "Add a title",
     lists: "Lists",
     newList: "New list",
     visitDate: "Visit date",
@@ -33,14 +33,13 @@ export const placeSheet = {
   coordinates: {
     edit: "Edit coordinates, %{coordinates}",
     title: "Coordinates",
-    hint: "Type them, or paste both into either box.",
+    hint: "Type them, or paste both at once.",
     latitude: "Latitude",
     longitude: "Longitude",
-    confirm: "Move pin here",
   },
   picker: {
     title: "Move pin",
-    hint: "Drag the pin, tap or move the map",
+    hint: "Drag, tap or move the map",
     confirm: "Confirm",
   },
   discard: {

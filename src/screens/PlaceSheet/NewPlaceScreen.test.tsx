@@ -79,7 +79,7 @@ describe("position", () => {
     await pressButton(/^Edit coordinates/);
 
     await fillField("Latitude", text);
-    await pressButton("Move pin here");
+    await pressButton("Done");
 
     expect(screen.getByText(coordinates)).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe("position", () => {
     await pressButton(/^Edit coordinates/);
 
     await fillField("Latitude", text);
-    await pressButton("Move pin here");
+    await pressButton("Done");
 
     expect(screen.getByRole("alert")).toHaveTextContent("Enter a latitude from −90 to 90.");
   });

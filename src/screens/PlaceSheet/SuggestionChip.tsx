@@ -7,6 +7,7 @@ import { Text } from "@/components/Text";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { createStyles } from "@/theme/createStyles";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 type SuggestionChipProps = {
@@ -37,7 +38,13 @@ export function SuggestionChip({
     >
       <View style={styles.pill}>
         {Icon && <Icon size={15} color={colors.accent} />}
-        <Text variant="label" color="accent" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color="accent"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -46,14 +53,20 @@ export function SuggestionChip({
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingVertical: spacing.xs,
+  },
   pill: {
     minHeight: 32,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sheet,
     backgroundColor: colors.accentSoft,
   },
   label: { flexShrink: 1 },

@@ -51,7 +51,6 @@ export function VisitDateField({ value, onChange, style }: VisitDateFieldProps):
         ) : (
           <FormDialog
             title={label}
-            confirmLabel={translate("common.done")}
             onConfirm={() => confirmDate(pickerDate)}
             onCancel={closePicker}
           >

@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { toCalendarDate, toLocalNoon } from "@/lib/calendarDate";
 import type { DatePickerProps } from "@/services/DatePicker";
+import { SPACING } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 export function DeviceDatePicker(props: DatePickerProps): ReactElement {
@@ -14,15 +15,17 @@ function IosCalendar({ value, onChange }: DatePickerProps): ReactElement {
   const { colors, isDark } = useTheme();
 
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      value={toLocalNoon(value)}
-      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
-      accentColor={colors.accent}
-      themeVariant={isDark ? "dark" : "light"}
-      style={styles.calendar}
-    />
+    <View style={styles.frame}>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        value={toLocalNoon(value)}
+        onValueChange={(_event, date) => onChange(toCalendarDate(date))}
+        accentColor={colors.accent}
+        themeVariant={isDark ? "dark" : "light"}
+        style={styles.calendar}
+      />
+    </View>
   );
 }
 
@@ -49,4 +52,8 @@ function AndroidDialog({ value, onChange, onDismiss }: DatePickerProps): null {
   return null;
 }
 
-const styles = StyleSheet.create({ calendar: { alignSelf: "center" } });
+const styles = StyleSheet.create({
+  // The calendar has its own margins, and needs the dialog's whole width on a narrow phone.
+  frame: { marginHorizontal: -SPACING.lg, alignItems: "center" },
+  calendar: { maxWidth: "100%" },
+});
