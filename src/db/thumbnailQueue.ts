@@ -1,9 +1,22 @@
-import { and, eq, exists, isNotNull, isNull, notExists, sql, type SQLWrapper } from "drizzle-orm";
+import {
+  and,
+  count,
+  eq,
+  exists,
+  isNotNull,
+  isNull,
+  notExists,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm";
 
 import type { Database } from "./Database";
 import { isLivePlace } from "./placeColumns";
 import type { PhotoRef } from "./records";
 import { photosTable, placesTable, syncRecordsTable } from "./schema";
+
+type TransferState = Exclude<PhotoRef["thumbnailState"], "synced">;
 
 function selectLivePlace(database: Database): SQLWrapper {
   return database
@@ -12,11 +25,8 @@ function selectLivePlace(database: Database): SQLWrapper {
     .where(and(eq(placesTable.photoId, photosTable.id), isLivePlace));
 }
 
-/** Returns the photos of live places that are in `state` and whose record the server holds. */
-export function findTransferablePhotoIds(
-  database: Database,
-  state: Exclude<PhotoRef["thumbnailState"], "synced">,
-): string[] {
+/** Matches the photos of live places that are in `state` and whose record the server holds. */
+function isTransferable(database: Database, state: TransferState): SQL | undefined {
   const pendingRecord = database
     .select({ id: syncRecordsTable.recordId })
     .from(syncRecordsTable)
@@ -27,18 +37,29 @@ export function findTransferablePhotoIds(
         syncRecordsTable.pending,
       ),
     );
+  return and(
+    eq(photosTable.thumbnailState, state),
+    exists(selectLivePlace(database)),
+    notExists(pendingRecord),
+  );
+}
+
+export function findTransferablePhotoIds(database: Database, state: TransferState): string[] {
   return database
     .select({ id: photosTable.id })
     .from(photosTable)
-    .where(
-      and(
-        eq(photosTable.thumbnailState, state),
-        exists(selectLivePlace(database)),
-        notExists(pendingRecord),
-      ),
-    )
+    .where(isTransferable(database, state))
     .all()
     .map(({ id }) => id);
+}
+
+export function countPendingUploads(database: Database): number {
+  const row = database
+    .select({ uploadCount: count() })
+    .from(photosTable)
+    .where(isTransferable(database, "pendingUpload"))
+    .get();
+  return row?.uploadCount ?? 0;
 }
 
 /** Returns the photo ids that live places refer to and that have no PhotoRef. */

@@ -1,5 +1,6 @@
 import { findRejectedRecords, type RejectedRecord } from "@/db/findRejectedRecords";
 import { countPendingChanges } from "@/db/syncQueue";
+import { countPendingUploads } from "@/db/thumbnailQueue";
 import { translate } from "@/locales/translate";
 import { useIsOnline } from "@/state/useIsOnline";
 import { useJournalQuery, type JournalQuery } from "@/state/useJournalQuery";
@@ -29,7 +30,7 @@ export interface SyncSummary extends SyncStatus, SyncBacklog {
 
 const BACKLOG_QUERY: JournalQuery<SyncBacklog> = {
   read: ({ database }) => ({
-    pendingCount: countPendingChanges(database),
+    pendingCount: countPendingChanges(database) + countPendingUploads(database),
     rejectedRecords: findRejectedRecords(database),
   }),
   isAffectedBy: () => true,

@@ -16,11 +16,11 @@ export const sync = {
   },
   messages: {
     loading: "Checking your sign-in.",
-    signedOut: "Your journal is only on this phone. Sign in to keep it on all your devices.",
-    signingIn: "Connecting to your cloud. This only takes a moment.",
+    signedOut: "Sign in to keep your places, lists and photos in step on all your devices.",
+    signingIn: "Connecting to your cloud.",
     awaitingBrowser: "Sign in on the page that opened, and you’ll come straight back here.",
     confirmingJournal:
-      "This phone last synced with another sign-in. Nothing has been sent. Merging adds everything on this phone to the journal you just signed in to.",
+      "This phone last synced with another sign-in. Nothing is sent until you choose.",
     syncing: "Checking for changes. You can keep using Roamink.",
     offline: "Your journal is safe on this phone, and will sync when you’re back online.",
     unreachable: "Nothing is lost, and we’ll keep trying. Some Wi-Fi needs you to log in first.",
@@ -47,10 +47,16 @@ export const sync = {
       message: "Your journal is still on this phone. Sign in again to carry on syncing.",
     },
   },
-  benefits: {
+  facts: {
     free: { title: "Free for everyone", detail: "Sync needs no subscription." },
-    private: { title: "No Roamink account", detail: "We never see your name or email." },
-    merge: { title: "Nothing is replaced", detail: "This phone and your cloud are merged." },
+    private: { title: "No Roamink account", detail: "We don’t keep your name or email." },
+    merge: { title: "Your places come along", detail: "This phone and your cloud are merged." },
+    ifMerged: {
+      title: "If you merge",
+      detail:
+        "This phone’s journal and the one you just signed in to become one. They can’t be separated later.",
+    },
+    ifDeclined: { title: "If you sign out", detail: "Both journals stay as they are." },
   },
   signIn: "Sign in to sync",
   reopenBrowser: "Open the page again",

@@ -24,14 +24,14 @@ export function SignOutCard({ unsentCount, missingPhotoCount }: SignOutCardProps
   const [isRunning, setIsRunning] = useState(false);
 
   function buildMessage(action: ActionName): string {
-    const sentences = [translate(`sync.${action}.message`)];
+    const paragraphs = [translate(`sync.${action}.message`)];
     if (action === "signOut" && unsentCount > 0) {
-      sentences.push(translate("sync.signOut.pendingChanges", { count: unsentCount }));
+      paragraphs.push(translate("sync.signOut.pendingChanges", { count: unsentCount }));
     }
     if (missingPhotoCount > 0) {
-      sentences.push(translate(`sync.${action}.missingPhotos`, { count: missingPhotoCount }));
+      paragraphs.push(translate(`sync.${action}.missingPhotos`, { count: missingPhotoCount }));
     }
-    return sentences.join(" ");
+    return paragraphs.join("\n\n");
   }
 
   async function runAction(action: ActionName): Promise<void> {

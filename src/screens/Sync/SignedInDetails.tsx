@@ -2,7 +2,6 @@ import Clock from "lucide-react-native/icons/clock";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import ImageDown from "lucide-react-native/icons/image-down";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { IconTile } from "@/components/IconTile";
@@ -12,7 +11,6 @@ import { useLastSyncLabel } from "@/features/sync/useLastSyncLabel";
 import type { SyncSummary } from "@/features/sync/useSyncSummary";
 import { translate } from "@/locales/translate";
 import { useJournalQuery, type JournalQuery } from "@/state/useJournalQuery";
-import { SPACING } from "@/theme/tokens";
 
 import { RejectedRecordsCard } from "./RejectedRecordsCard";
 import { SignOutCard } from "./SignOutCard";
@@ -27,7 +25,7 @@ export function SignedInDetails({ summary }: { summary: SyncSummary }): ReactEle
   const missingPhotoCount = useJournalQuery(MISSING_THUMBNAILS_QUERY);
 
   return (
-    <View style={{ gap: SPACING.lg }}>
+    <>
       {rejectedRecords.length > 0 && <RejectedRecordsCard records={rejectedRecords} />}
       <Card>
         <Row
@@ -50,7 +48,7 @@ export function SignedInDetails({ summary }: { summary: SyncSummary }): ReactEle
         unsentCount={pendingCount + rejectedRecords.length}
         missingPhotoCount={missingPhotoCount}
       />
-    </View>
+    </>
   );
 }
 

@@ -1,7 +1,6 @@
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { useSyncController } from "@/features/sync/useSync";
 import type { SyncSummary } from "@/features/sync/useSyncSummary";
@@ -9,18 +8,11 @@ import { translate } from "@/locales/translate";
 
 import { useSessionActions } from "./useSessionActions";
 
-const REASON_TONES = {
-  cancelled: "neutral",
-  failed: "danger",
-  unreachable: "warning",
-  revoked: "warning",
-} as const;
-
 /** The footer: the main action of the current session. */
 export function SyncActions({ summary }: { summary: SyncSummary }): ReactElement {
   const controller = useSyncController();
   const { confirmJournal, signOut } = useSessionActions();
-  const { session, condition, signOutReason } = summary;
+  const { session, condition } = summary;
 
   switch (session) {
     case "signedIn":
@@ -53,20 +45,11 @@ export function SyncActions({ summary }: { summary: SyncSummary }): ReactElement
       );
     default:
       return (
-        <>
-          {signOutReason && (
-            <Banner
-              tone={REASON_TONES[signOutReason]}
-              title={translate(`sync.signOutReasons.${signOutReason}.title`)}
-              message={translate(`sync.signOutReasons.${signOutReason}.message`)}
-            />
-          )}
-          <Button
-            label={translate("sync.signIn")}
-            isLoading={session !== "signedOut"}
-            onPress={controller.beginSignIn}
-          />
-        </>
+        <Button
+          label={translate("sync.signIn")}
+          isLoading={session !== "signedOut"}
+          onPress={controller.beginSignIn}
+        />
       );
   }
 }

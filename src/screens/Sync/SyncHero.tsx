@@ -46,7 +46,7 @@ function describeProgress(progress: SyncProgress | null): string | null {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  hero: { paddingBottom: spacing.xl },
+  hero: { paddingBottom: spacing.xs },
   headline: { marginTop: spacing.xl, marginBottom: spacing.sm },
   // Two lines of text, so that the cards below stay still while a run starts and ends.
   detail: { minHeight: 44, gap: spacing.md, paddingHorizontal: spacing.sm },

@@ -8,6 +8,7 @@ import { createTestRuntime, type TestRuntime } from "../../../test/createTestRun
 import { buildPlaceFields, createPlaces } from "../../../test/factories";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
 import { clearFaults, failRequests, interceptReply } from "../../../test/sync/faults";
+import { createPlaceWithPhoto } from "../../../test/sync/phones";
 import { buildPhotoRecord, buildPlaceRecord } from "../../../test/sync/wireRecords";
 
 const RUN_TIME_MS = 900;
@@ -112,6 +113,15 @@ describe("while signed in", () => {
     await edit(() => services.network.setOnline(false));
     await edit(() => createPlaces(journal, 3));
     expect(getHeading("3 changes waiting")).toBeVisible();
+  });
+
+  it("counts a photo that is not uploaded as a waiting change", async () => {
+    const runtime = await renderSignedIn();
+    failRequests(runtime, "uploadThumbnail");
+    await act(() => createPlaceWithPhoto(runtime));
+    await advanceTimers(RUN_TIME_MS);
+    await pressButton("Sign out");
+    expect(getDialog().getByText(/1 change hasn’t been sent yet/)).toBeVisible();
   });
 
   it("recovers from an unreachable server with Sync now", async () => {
