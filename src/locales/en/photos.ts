@@ -23,7 +23,7 @@ export const photos = {
       "It needs access to read where and when they were taken. Allow it in Settings, then come back.",
     action: "Open Settings",
   },
-  limited: { message: "Roamink sees only the photos you’ve shared.", action: "Select more" },
+  limited: { message: "Only shared photos appear.", action: "Select more" },
   empty: {
     title: "No photos yet",
     message: "Photos you take with location turned on will appear here, ready for your map.",
@@ -43,6 +43,7 @@ export const photos = {
     undated: "No date",
     selectAll: "Select all",
     deselectAll: "Deselect all",
+    clearSelection: "Clear selection",
     monthAction: "%{action}, %{month}",
     photo: "Photo, %{time}",
     noLocation: "No location",
@@ -52,7 +53,7 @@ export const photos = {
   footer: {
     addTo: "Add to",
     newList: "New list",
-    select: "Select photos to import",
+    select: "Select photos",
     import: { one: "Import 1 photo", other: "Import %{count} photos" },
     usage: "%{count} of %{limit} free places used",
   },

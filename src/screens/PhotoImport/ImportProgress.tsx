@@ -47,7 +47,7 @@ export function ImportProgress({ state, onCancel }: ImportProgressProps): ReactE
               <Image
                 key={id}
                 source={photoLibrary.getAssetUri(id)}
-                alt=""
+                accessibilityLabel=""
                 style={StyleSheet.absoluteFill}
               />
             ))}

@@ -109,7 +109,13 @@ export function ImportSummary({
 }
 
 function Thumbnail({ photoId }: { photoId: string | null }): ReactElement {
-  return <Image source={useThumbnailUri(photoId)} alt="" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      source={useThumbnailUri(photoId)}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ icon: { alignItems: "center" }, map: { height: 200 } });

@@ -60,9 +60,9 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    paddingLeft: SPACING.screen,
-    paddingRight: SPACING.md,
+    paddingHorizontal: SPACING.md,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, paddingLeft: SPACING.sm },
 });

@@ -62,7 +62,12 @@ export const PhotoCell = memo(function PhotoCell({
       onPress={toggleSelection}
       style={styles.cell}
     >
-      <Image source={photoLibrary.getAssetUri(id)} recyclingKey={id} alt="" style={styles.fill} />
+      <Image
+        source={photoLibrary.getAssetUri(id)}
+        recyclingKey={id}
+        accessibilityLabel=""
+        style={styles.fill}
+      />
       {!isSelectable && (
         <View style={[styles.fill, styles.noLocation]}>
           <MapPinOff size={20} color={colors.text} />

@@ -122,7 +122,7 @@ describe("the grid", () => {
 
     await pressButton("Deselect all, September 2026");
 
-    expect(screen.getByRole("button", { name: "Select photos to import" })).toBeDisabled();
+    expect(screen.getByRole("button", { name: "Select photos" })).toBeDisabled();
   });
 });
 

@@ -1,9 +1,10 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useEffect, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
 import type { LocationLoader } from "@/features/photos/import/createLocationLoader";
 import { createPhotoSelection } from "@/features/photos/import/createPhotoSelection";
 import { groupAssetsByMonth } from "@/features/photos/import/groupAssetsByMonth";
@@ -60,9 +61,9 @@ export function PhotoPicker({
       isScrollable={false}
       actions={
         selectedAssets.size > 0 && (
-          <Button
-            variant="text"
-            label={translate("common.clear")}
+          <IconButton
+            icon={RotateCcw}
+            label={translate("photos.grid.clearSelection")}
             onPress={() => selection.deselect([...selectedAssets.values()])}
           />
         )
