@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreenshot } from "../support/captureScreenshot";
-import { getMainMap, longPressMap, moveCamera, showGlobe } from "../support/map";
+import { getCountryFill, getMainMap, longPressMap, moveCamera, showGlobe } from "../support/map";
 import { openApp, runDevCommand } from "../support/preview";
 import { expect, test } from "../support/test";
 
@@ -50,6 +50,7 @@ test("the map styles", async ({ page }) => {
     await page.getByRole("tab", { name: "Settings" }).click();
     await page.getByRole("radio", { name: style }).click();
     await page.getByRole("tab", { name: "Map" }).click();
+    await expect(getCountryFill(page, "FR")).toBeAttached();
     await captureScreenshot(page, `map-style-${style.toLowerCase()}`);
   }
 });

@@ -10,7 +10,7 @@ uniform float2 center;
 const float PI = 3.14159265;
 const float SPHERE_SCALE = ${SPHERE_SCALE};
 const half3 HALO_COLOR = half3(0.36, 0.76, 0.81);
-const half3 SHADOW_COLOR = half3(0.47, 0.60, 0.67);
+const half3 SHADOW_COLOR = half3(0.58, 0.66, 0.72);
 
 half4 main(float2 position) {
   float radius = size * SPHERE_SCALE / 2.0;

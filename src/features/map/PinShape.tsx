@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Ellipse, Path } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 
 import type { ListAppearance } from "@/features/lists/useListAppearance";
 import { useTheme } from "@/theme/useTheme";
@@ -20,7 +20,6 @@ export function PinShape({ color, icon: Icon, hasOwnIcon }: ListAppearance): Rea
   return (
     <View style={styles.pin}>
       <Svg width={PIN_WIDTH} height={PIN_HEIGHT}>
-        <Ellipse cx={HEAD_CENTER.x} cy={41.5} rx={5} ry={2} opacity={0.14} />
         <Path
           d={OUTLINE}
           transform="translate(0 0.75)"

@@ -36,7 +36,9 @@ function FadingChip({ scrollOffset, clearWidth, layout, onLayout, children }: Fa
   const fadeStyle = useAnimatedStyle(() => {
     if (!layout || clearWidth === 0) return { opacity: 1 };
     const shownWidth = scrollOffset.get() + clearWidth - layout.x;
-    return { opacity: interpolate(shownWidth, [0, layout.width], [0.2, 1], Extrapolation.CLAMP) };
+    // Past the toggle's centre a chip is clipped, and stays opaque for assistive technology.
+    const shownWidths = [-TOGGLE_OVERLAP, 0, layout.width];
+    return { opacity: interpolate(shownWidth, shownWidths, [1, 0.2, 1], Extrapolation.CLAMP) };
   });
 
   return (

@@ -26,8 +26,10 @@ interface GlobeViewProps {
 }
 
 const COUNTRY_ZOOM = 5;
-/** The caption, and the space below it for the floating button. */
-const FOOTER_HEIGHT = 132;
+const FLOATING_BUTTON_CLEARANCE = 72;
+const ESTIMATED_CAPTION_SIZE = { width: 0, height: 62 };
+/** The halo may run off the sides. */
+const MAX_WIDTH_RATIO = 1.06;
 
 export function GlobeView({ pins, listId }: GlobeViewProps): ReactElement {
   const { stores } = useRuntime();
@@ -35,6 +37,8 @@ export function GlobeView({ pins, listId }: GlobeViewProps): ReactElement {
   const sky = SKY_COLORS[useTheme().isDark ? "dark" : "light"];
   const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   const [size, updateSize] = useLayoutSize(useWindowDimensions());
+  const [captionSize, updateCaptionSize] = useLayoutSize(ESTIMATED_CAPTION_SIZE);
+  const freeHeight = size.height - paddingTop - captionSize.height - FLOATING_BUTTON_CLEARANCE;
   const [initialCenter] = useState(stores.camera.getState().center);
   const [{ countryCount, cityCount, placeCount }] = usePlacesQuery(
     useCallback((database) => readJournalStats(database, listId), [listId]),
@@ -58,12 +62,12 @@ export function GlobeView({ pins, listId }: GlobeViewProps): ReactElement {
       </Svg>
       <Globe
         pins={pins}
-        size={Math.min(size.width * 1.06, size.height - paddingTop - FOOTER_HEIGHT)}
+        size={Math.min(size.width * MAX_WIDTH_RATIO, freeHeight)}
         initialCenter={initialCenter}
         isActive={isFocused}
         onPress={openFlatMap}
       />
-      <View accessible style={styles.caption}>
+      <View accessible onLayout={updateCaptionSize} style={styles.caption}>
         <Text variant="title" align="center" isTabular>
           {translate("common.countryCount", { count: countryCount })}
         </Text>
@@ -85,7 +89,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: "center",
     justifyContent: "center",
-    paddingBottom: 64,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
-  caption: { gap: 2, marginTop: SPACING.sm, paddingHorizontal: SPACING.screen },
+  caption: { gap: 2, paddingTop: SPACING.sm, paddingHorizontal: SPACING.screen },
 });
