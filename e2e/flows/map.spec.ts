@@ -84,3 +84,14 @@ test("turns the globe with a drag and opens the map at a tap", async ({ page }) 
   // The drag turned it eastwards, so the prime meridian now lies off the left edge.
   expect((await findPoint(map, { latitude: 0, longitude: 0 })).x).toBeLessThan(0);
 });
+
+test("redraws the spinning globe when the journal changes", async ({ page }) => {
+  await openApp(page);
+  await showGlobe(page);
+
+  for (const placeCount of [100, 200, 300]) {
+    await runDevCommand(page, "loadLargeJournal", placeCount);
+    await expect(page.getByText(`${placeCount} places`)).toBeVisible();
+    await captureGlobe(page);
+  }
+});

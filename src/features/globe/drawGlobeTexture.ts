@@ -107,7 +107,7 @@ function drawDots(canvas: SkCanvas, dots: GlobeContent["dots"]): void {
   }
 }
 
-/** Draws the world in the equirectangular projection. The caller disposes of the image. */
+/** Draws the world in the equirectangular projection. */
 export function drawGlobeTexture(content: GlobeContent): SkImage {
   // A CPU surface: an image from a GPU surface belongs to the thread that drew it.
   const surface = Skia.Surface.Make(TEXTURE_WIDTH, TEXTURE_HEIGHT);

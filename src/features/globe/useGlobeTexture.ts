@@ -20,6 +20,7 @@ export function useGlobeTexture(pins: readonly Pin[], isActive: boolean): SkImag
   const shapes = useCountryShapes();
   const fillColor = useSetting("countryFillColor");
   const { listsById } = useLists();
+  // Left to the garbage collector: the UI thread can still draw a texture that React has replaced.
   const [texture, setTexture] = useState<SkImage>();
 
   const countryPaths = useMemo(
@@ -40,9 +41,6 @@ export function useGlobeTexture(pins: readonly Pin[], isActive: boolean): SkImag
     }, REDRAW_DELAY_MS);
     return () => clearTimeout(timer);
   }, [countryPaths, isActive, pins, listsById, fillColor]);
-
-  // A texture holds 19 MB outside the JavaScript heap, too much to leave to the garbage collector.
-  useEffect(() => () => texture?.dispose(), [texture]);
 
   return texture;
 }

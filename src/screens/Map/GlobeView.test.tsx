@@ -34,9 +34,7 @@ jest.mock("react-native-reanimated/mock", () => {
 });
 
 // globeShader.test.ts covers the drawing itself.
-const drawTexture = jest
-  .spyOn(texture, "drawGlobeTexture")
-  .mockImplementation(() => ({ dispose() {} }));
+const drawTexture = jest.spyOn(texture, "drawGlobeTexture").mockImplementation(() => ({}));
 jest.spyOn(texture, "buildCountryPath").mockImplementation(() => ({}));
 
 async function renderGlobe() {
