@@ -32,7 +32,7 @@ test("moves a pin and looks its address up again", async ({ page }) => {
   await moveCamera(map, BRUSSELS, 10);
   const { x, y } = await findPoint(map, BRUSSELS);
   await page.mouse.click(x, y);
-  await page.getByRole("button", { name: "Move pin here" }).click();
+  await page.getByRole("button", { name: "Confirm" }).click();
   await expect(page.getByText(/^Brussels, Belgium ·/)).toBeVisible();
 });
 

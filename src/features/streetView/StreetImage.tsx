@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Text } from "@/components/Text";
 import { translate } from "@/locales/translate";
@@ -18,15 +18,17 @@ export const STREET_IMAGE_ASPECT_RATIO = STREET_IMAGE_SIZE.width / STREET_IMAGE_
 interface StreetImageProps {
   lookup: PanoramaLookup;
   heading?: number;
+  /** Must give the image a size. */
+  style: StyleProp<ViewStyle>;
 }
 
-export function StreetImage({ lookup, heading = 0 }: StreetImageProps): ReactElement {
+export function StreetImage({ lookup, heading = 0, style }: StreetImageProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isLoading, panorama, handleImageError } = lookup;
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, style]}>
       {isLoading && (
         <ActivityIndicator
           aria-label={translate("placeDetail.streetView.loading")}
@@ -63,16 +65,12 @@ export function StreetImage({ lookup, heading = 0 }: StreetImageProps): ReactEle
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   frame: {
-    aspectRatio: STREET_IMAGE_ASPECT_RATIO,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
     overflow: "hidden",
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },
 }));

@@ -17,7 +17,7 @@ import { PlaceHero } from "./PlaceHero";
 import { PlaceSummary } from "./PlaceSummary";
 import { TOP_BAR_HEIGHT, TopBar } from "./TopBar";
 
-const HERO_HEIGHT_RATIO = { photo: 0.3, placeholder: 0.2 };
+const HERO_HEIGHT_RATIO = { photo: 0.3, placeholder: 0.25 };
 
 export function PlaceDetailScreen(): ReactElement {
   const livePlace = usePlace(useLocalSearchParams<{ id: string }>().id);

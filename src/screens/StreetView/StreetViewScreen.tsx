@@ -13,11 +13,11 @@ import { useSnackbar } from "@/components/useSnackbar";
 import type { Place } from "@/db/records";
 import { PlaceNotFound } from "@/features/places/PlaceNotFound";
 import { usePlace } from "@/features/places/usePlace";
-import { StreetImage } from "@/features/streetView/StreetImage";
+import { STREET_IMAGE_ASPECT_RATIO, StreetImage } from "@/features/streetView/StreetImage";
 import { usePanorama } from "@/features/streetView/usePanorama";
 import { formatDegrees } from "@/lib/coordinates";
 import { translate } from "@/locales/translate";
-import { SPACING } from "@/theme/tokens";
+import { RADII, SPACING } from "@/theme/tokens";
 
 const DIRECTIONS = [
   "north",
@@ -67,7 +67,7 @@ function StreetViewSheet({ place }: { place: Place }): ReactElement {
         />
       }
     >
-      <StreetImage lookup={lookup} heading={heading} />
+      <StreetImage lookup={lookup} heading={heading} style={styles.image} />
       <View style={styles.controls}>
         <IconButton
           icon={RotateCcw}
@@ -90,6 +90,7 @@ function StreetViewSheet({ place }: { place: Place }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  image: { aspectRatio: STREET_IMAGE_ASPECT_RATIO, borderRadius: RADII.card },
   controls: { flexDirection: "row", alignItems: "center", marginTop: SPACING.md },
   direction: { flex: 1 },
 });
