@@ -91,7 +91,7 @@ export function PlaceSheet({ draft }: { draft: PlaceDraft }): ReactElement {
 
   return (
     <FormProvider {...form}>
-      <View aria-hidden={expandedCamera !== null} style={styles.fill}>
+      <View collapsable={false} aria-hidden={expandedCamera !== null} style={styles.fill}>
         <Sheet
           title={translate(`placeSheet.${mode}Title`)}
           topOffset={topOffset}
