@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { Screen } from "@/components/Screen";
+import { createStyles } from "@/theme/createStyles";
 
 import { PlaceList, type PlaceListProps } from "./PlaceList";
 
@@ -19,6 +21,7 @@ export function PlaceListScreen({
   actions,
   ...listProps
 }: PlaceListScreenProps): ReactElement {
+  const styles = useStyles();
   const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
   return (
@@ -35,6 +38,11 @@ export function PlaceListScreen({
           setIsHeadingHidden(nativeEvent.contentOffset.y > HEADING_HEIGHT)
         }
       />
+      {isHeadingHidden && <View style={styles.divider} />}
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: { position: "absolute", width: "100%", height: 1, backgroundColor: colors.border },
+}));

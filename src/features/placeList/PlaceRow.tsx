@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { Row } from "@/components/Row";
+import { useIsNarrowLayout } from "@/components/useIsNarrowLayout";
 import type { PlaceSummary } from "@/db/findPlaceSummaries";
 import { findNotesExcerpt } from "@/features/search/findNotesExcerpt";
 import { formatLongDate, toCalendarDate } from "@/lib/calendarDate";
@@ -23,6 +24,8 @@ type PlaceRowProps = {
 
 export function PlaceRow({ place, impliedYear, searchTerms }: PlaceRowProps): ReactElement {
   const today = toCalendarDate(useRuntime().services.clock.now());
+  const isNarrow = useIsNarrowLayout();
+  const date = formatVisitDate(place.visitedAt, today, impliedYear);
   const location = formatLocation(place);
   const excerpt =
     searchTerms && findNotesExcerpt(place.notes, `${place.title} ${location}`, searchTerms);
@@ -36,11 +39,11 @@ export function PlaceRow({ place, impliedYear, searchTerms }: PlaceRowProps): Re
   return (
     <Row
       title={place.title}
-      subtitle={subtitle}
-      value={formatVisitDate(place.visitedAt, today, impliedYear)}
+      subtitle={isNarrow ? `${date} · ${subtitle}` : subtitle}
+      value={isNarrow ? undefined : date}
       aria-label={[place.title, subtitle, formatLongDate(place.visitedAt)].join(", ")}
       emphasis="strong"
-      numberOfLines={1}
+      numberOfLines={isNarrow ? 2 : 1}
       leading={<PlaceThumbnail place={place} />}
       onPress={openPlace}
     />

@@ -13,7 +13,7 @@ export const lists = {
     noResultsMessage: "Check the spelling, or try a title, city, country or word from your notes.",
   },
   reorder: {
-    hint: "Drag to reorder. The map’s filters follow along.",
+    hint: "Drag a handle to change the order.",
     moveUp: "Move up",
     moveDown: "Move down",
     position: "%{name} is now %{position} of %{total}",
@@ -34,7 +34,7 @@ export const lists = {
     newTitle: "New List",
     editTitle: "Edit List",
     name: "List name",
-    namePlaceholder: "Beaches, bookshops, road trips…",
+    namePlaceholder: "Beaches, bookshops…",
     color: "Colour",
     create: "Create list",
     save: "Save changes",

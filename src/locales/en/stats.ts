@@ -10,7 +10,7 @@ export const stats = {
   noCountries: "A country appears here once one of your places has an address in it.",
   recentVisits: "Recent visits",
   empty: {
-    title: "The world is yours to fill in",
+    title: "The world awaits",
     message: "Add a place on the map or import some photos, and your totals will grow here.",
     action: "Add your first place",
   },

@@ -1,24 +1,22 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
+import { useIsNarrowLayout } from "@/components/useIsNarrowLayout";
 import { useThumbnailUri } from "@/features/photos/useThumbnailUri";
 import { createStyles } from "@/theme/createStyles";
 
 const COVER_SIZE = 34;
 const COVER_OVERLAP = 12;
-// Below this width, in points at the default text size, a list's name needs the room.
-const MIN_WIDTH_FOR_STACK = 360;
 
 export function CoverPhotos({ photoIds }: { photoIds: readonly string[] }): ReactElement | null {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  if (photoIds.length === 0) return null;
+  const isNarrow = useIsNarrowLayout();
+  if (isNarrow || photoIds.length === 0) return null;
 
-  const visiblePhotoIds = width / fontScale < MIN_WIDTH_FOR_STACK ? photoIds.slice(0, 1) : photoIds;
   return (
     <View aria-hidden style={styles.stack}>
-      {visiblePhotoIds.map((photoId) => (
+      {photoIds.map((photoId) => (
         <CoverPhoto key={photoId} photoId={photoId} />
       ))}
     </View>

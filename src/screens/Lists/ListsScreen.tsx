@@ -22,7 +22,7 @@ export function ListsScreen(): ReactElement {
   // The field shows a keystroke before the results for it are read.
   const deferredSearchText = useDeferredValue(searchText);
   const searchTerms = useMemo(() => parseSearchTerms(deferredSearchText), [deferredSearchText]);
-  const isSearching = searchTerms.length > 0;
+  const isSearching = searchText !== "" && searchTerms.length > 0;
 
   const actions = (
     <>

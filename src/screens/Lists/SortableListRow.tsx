@@ -7,9 +7,12 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { Card } from "@/components/Card";
+import { ColorDot } from "@/components/ColorDot";
 import { IconButton } from "@/components/IconButton";
+import { useIsNarrowLayout } from "@/components/useIsNarrowLayout";
 import type { List } from "@/db/records";
 import { ListMenu } from "@/features/lists/ListMenu";
+import { ListTile } from "@/features/lists/ListTile";
 import { translate } from "@/locales/translate";
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -34,6 +37,7 @@ export function SortableListRow({
   onMove,
 }: SortableListRowProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   function moveToIndex(targetIndex: number): void {
@@ -76,7 +80,13 @@ export function SortableListRow({
   return (
     <>
       <Card>
-        <ListRow list={list} placeCount={placeCount} trailing={controls} style={styles.row} />
+        <ListRow
+          list={list}
+          placeCount={placeCount}
+          leading={isNarrow ? <ColorDot color={list.color} /> : <ListTile list={list} />}
+          trailing={controls}
+          style={styles.row}
+        />
       </Card>
       <ListMenu
         list={list}

@@ -51,7 +51,7 @@ test("lists the 10 latest visits", async () => {
 test.each([
   ["2026-10-15", "Today"],
   ["2026-09-14", "14 Sep"],
-  ["2025-09-14", "14 Sep 2025"],
+  ["2025-09-14", "Sep 2025"],
 ])("labels a visit on %s as %s", async (visitedAt, expected) => {
   await openStats([{ visitedAt }]);
 

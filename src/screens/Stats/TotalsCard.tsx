@@ -5,20 +5,16 @@ import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import type { JournalStats } from "@/db/readJournalStats";
 import { getFillOpacity } from "@/features/map/shading";
-import { WorldMap } from "@/features/map/WorldMap";
+import { VisitedCountriesMap } from "@/features/stats/VisitedCountriesMap";
 import { translate } from "@/locales/translate";
-import { useSetting } from "@/state/useSetting";
 import { createStyles } from "@/theme/createStyles";
 import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
-import { useTheme } from "@/theme/useTheme";
 
 /** From this count on, the large type overflows a third of a small phone's width. */
 const MIN_LONG_COUNT = 1_000;
 
 export function TotalsCard({ stats }: { stats: JournalStats }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const fillColor = useSetting("countryFillColor");
   const { countries, countryCount, cityCount, placeCount } = stats;
   const fillOpacityByCountry = useMemo(
     () =>
@@ -27,6 +23,7 @@ export function TotalsCard({ stats }: { stats: JournalStats }): ReactElement {
       ),
     [countries],
   );
+  const hasLongCount = placeCount >= MIN_LONG_COUNT;
   const totals = [
     {
       name: "countries",
@@ -52,14 +49,7 @@ export function TotalsCard({ stats }: { stats: JournalStats }): ReactElement {
         role="img"
         aria-label={translate("stats.mapLabel", { countries: totals[0].label })}
       >
-        <WorldMap
-          waterColor={colors.mapWater}
-          landColor={colors.mapLand}
-          borderColor={colors.mapBorder}
-          fillColor={fillColor}
-          fillOpacityByCountry={fillOpacityByCountry}
-          style={styles.map}
-        />
+        <VisitedCountriesMap fillOpacityByCountry={fillOpacityByCountry} aspectRatio={1.9} />
       </View>
       <View style={styles.totals}>
         {totals.map(({ name, count, label }, index) => (
@@ -71,7 +61,8 @@ export function TotalsCard({ stats }: { stats: JournalStats }): ReactElement {
             style={[styles.total, index > 0 && styles.divided]}
           >
             <Text
-              variant={placeCount < MIN_LONG_COUNT ? "largeTitle" : "heading"}
+              variant={hasLongCount ? "heading" : "largeTitle"}
+              maxFontSizeMultiplier={hasLongCount ? 1 : MAX_COMPACT_FONT_SCALE}
               isTabular
               numberOfLines={1}
               adjustsFontSizeToFit
@@ -93,7 +84,6 @@ export function TotalsCard({ stats }: { stats: JournalStats }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  map: { aspectRatio: 1.9 },
   totals: { flexDirection: "row" },
   total: {
     flex: 1,
