@@ -35,8 +35,8 @@ export function ListForm({ list }: { list?: List }): ReactElement {
     defaultValues: { name: list?.name ?? "", color: list?.color ?? pickListColor(lists) },
   });
   const { errors, isDirty, isSubmitting } = formState;
-  const { field: nameField } = useController({ control, name: "name" });
-  const { field: colorField } = useController({ control, name: "color" });
+  const { ref: nameInputRef, ...nameField } = useController({ control, name: "name" }).field;
+  const colorField = useController({ control, name: "color" }).field;
 
   // `autoFocus` would scroll to the field while the sheet is still below the window.
   useEffect(() => {
@@ -93,7 +93,7 @@ export function ListForm({ list }: { list?: List }): ReactElement {
           />
         )}
         <TextField
-          ref={nameField.ref}
+          ref={nameInputRef}
           label={translate("lists.editor.name")}
           placeholder={translate("lists.editor.namePlaceholder")}
           value={nameField.value}
