@@ -43,7 +43,7 @@ describe("the overview", () => {
 
   test("catches up on a change only when it has the focus again", async () => {
     await renderApp({ runtime, initialUrl: "/lists" });
-    act(() => router.navigate("/settings"));
+    await act(async () => router.navigate("/settings"));
 
     act(() => void createPlaces(runtime.journal, 1));
     await advanceTimers(REFRESH_INTERVAL_MS);
@@ -51,7 +51,7 @@ describe("the overview", () => {
       screen.getByLabelText("All places, 0 places", { includeHiddenElements: true }),
     ).toBeTruthy();
 
-    act(() => router.navigate("/lists"));
+    await act(async () => router.navigate("/lists"));
     expect(screen.getByRole("button", { name: "All places, 1 place" })).toBeOnTheScreen();
   });
 });
@@ -109,7 +109,7 @@ describe("edit mode", () => {
   test("the map's chips follow the new order", async () => {
     await openMenu("Nature");
     await pressButton("Move up");
-    act(() => router.navigate("/"));
+    await act(async () => router.navigate("/"));
 
     const chips = screen.getAllByRole("radio");
     expect(chips[1]).toHaveAccessibleName("Nature");
@@ -121,7 +121,7 @@ describe("edit mode", () => {
     await openMenu("Coffee");
     await pressButton("Delete list");
     await pressButton("Delete list");
-    act(() => router.navigate("/"));
+    await act(async () => router.navigate("/"));
 
     expect(screen.getByRole("radio", { name: "All" })).toBeChecked();
   });
