@@ -17,7 +17,6 @@ import { useTheme } from "@/theme/useTheme";
 
 import { BodyLayout } from "./BodyLayout";
 import { Footer } from "./Footer";
-import { Header, HEADER_HEIGHT } from "./Header";
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from "./SheetFrame";
 import { SnackbarHost } from "./SnackbarHost";
 
@@ -53,7 +52,12 @@ export function Sheet({ topOffset, isBackdropDimmed = true, ...props }: SheetPro
 
   // A native modal on Android is outside the app's root view, so gestures need their own.
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView
+      role="dialog"
+      aria-label={props.title}
+      onAccessibilityEscape={props.onRequestClose}
+      style={styles.fill}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -75,14 +79,13 @@ function FixedSheet({
   const insets = useSafeAreaInsets();
 
   return (
-    <SheetFrame height={maxHeight} isContentPanningEnabled={false} onRequestClose={onRequestClose}>
-      <View
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onRequestClose}
-        style={styles.fill}
-      >
-        <Header title={title} onClose={onRequestClose} />
+    <SheetFrame
+      title={title}
+      height={maxHeight}
+      isContentPanningEnabled={false}
+      onRequestClose={onRequestClose}
+    >
+      <View style={styles.fill}>
         <BodyLayout {...bodyProps} bottomInset={insets.bottom} />
       </View>
     </SheetFrame>
@@ -103,22 +106,20 @@ function FittedSheet({
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const fittedHeight =
-    SHEET_HANDLE_HEIGHT + HEADER_HEIGHT + contentHeight + (footer ? footerHeight : 0);
+  const fittedHeight = SHEET_HANDLE_HEIGHT + contentHeight + (footer ? footerHeight : 0);
   const height = Math.min(fittedHeight, maxHeight - Math.max(0, keyboardHeight - insets.bottom));
   const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom);
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.passThrough}>
       <SnackbarHost style={[styles.snackbar, { bottom: height + SPACING.md }]} />
-      <SheetFrame height={height} isContentPanningEnabled onRequestClose={onRequestClose}>
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onRequestClose}
-          style={styles.fill}
-        >
-          <Header title={title} onClose={onRequestClose} />
+      <SheetFrame
+        title={title}
+        height={height}
+        isContentPanningEnabled
+        onRequestClose={onRequestClose}
+      >
+        <View style={styles.fill}>
           <BottomSheetScrollView
             scrollEnabled={isScrollEnabled}
             keyboardShouldPersistTaps="handled"

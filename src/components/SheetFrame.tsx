@@ -1,25 +1,41 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useMemo,
+  useRef,
+} from "react";
 import { BackHandler, Platform, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 
 import { createStyles } from "@/theme/createStyles";
 import { DURATIONS_MS } from "@/theme/tokens";
 
+import { Header, HEADER_HEIGHT, type HeaderProps } from "./Header";
+
 type SheetFrameProps = {
+  title: string;
   height: number;
   isContentPanningEnabled: boolean;
   onRequestClose: () => boolean | void;
   children: ReactNode;
 };
 
-export const SHEET_HANDLE_HEIGHT = 12;
+const GRABBER_AREA_HEIGHT = 12;
+export const SHEET_HANDLE_HEIGHT = GRABBER_AREA_HEIGHT + HEADER_HEIGHT;
+
+// BottomSheet passes no props of ours to its handle, and remounts a handle whose identity changes.
+const HeaderContext = createContext<HeaderProps>({});
 
 const ANIMATION = { duration: DURATIONS_MS.slow, easing: Easing.out(Easing.cubic) };
 
-/** The draggable surface of a Sheet. It also routes Android's back button to `onRequestClose`. */
+/** The surface and draggable header of a Sheet. It also routes Android's back button to `onRequestClose`. */
 export function SheetFrame({
+  title,
   height,
   isContentPanningEnabled,
   onRequestClose,
@@ -45,37 +61,42 @@ export function SheetFrame({
   }
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      snapPoints={snapPoints}
-      animationConfigs={ANIMATION}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      // Over-dragging pads the sheet below the window, and focusing a field can scroll into that.
-      enableOverDrag={false}
-      overDragResistanceFactor={0}
-      enableContentPanningGesture={isContentPanningEnabled}
-      enableBlurKeyboardOnGesture
-      onClose={closeOrReopen}
-      handleComponent={SheetHandle}
-      backgroundComponent={null}
-      style={styles.surface}
-      // The defaults make the whole sheet one "adjustable" element, which hides its controls.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    >
-      {children}
-    </BottomSheet>
+    <HeaderContext value={{ title, onClose: onRequestClose }}>
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={snapPoints}
+        animationConfigs={ANIMATION}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        // Over-dragging pads the sheet below the window, and focusing a field can scroll into that.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        enableContentPanningGesture={isContentPanningEnabled}
+        enableBlurKeyboardOnGesture
+        onClose={closeOrReopen}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        style={styles.surface}
+        // The defaults make the whole sheet one "adjustable" element, which hides its controls.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        {children}
+      </BottomSheet>
+    </HeaderContext>
   );
 }
 
 function SheetHandle(): ReactElement {
+  const headerProps = useContext(HeaderContext);
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.handle}>
-      <View style={styles.grabber} />
-      <View collapsable={false} style={styles.dragArea} />
+    <View>
+      <View style={styles.grabberArea}>
+        <View style={styles.grabber} />
+      </View>
+      <Header {...headerProps} />
     </View>
   );
 }
@@ -87,8 +108,6 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     backgroundColor: colors.background,
     boxShadow: shadows.raised,
   },
-  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
+  grabberArea: { height: GRABBER_AREA_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
   grabber: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.mapBorder },
-  // Overlaps the header's title, between its buttons, so the title drags the sheet too.
-  dragArea: { position: "absolute", top: 0, left: 72, right: 72, height: 60 },
 }));
