@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { createTestRuntime } from "../createTestRuntime";
+import { pressButton } from "../pressButton";
 import { renderApp } from "../renderApp";
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 async function startNewList(existingNames) {
   const runtime = await createTestRuntime();

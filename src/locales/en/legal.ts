@@ -11,8 +11,8 @@ export const legal = {
   },
   credits: {
     geoNames: { title: "GeoNames", body: "Town and region names, adapted · CC BY 4.0" },
-    countryCoder: { title: "country-coder", body: "Country borders · ISC licence" },
-    naturalEarth: { title: "Natural Earth", body: "Coastlines, through world-atlas · ISC licence" },
+    countryCoder: { title: "country-coder", body: "Borders and country names · ISC licence" },
+    naturalEarth: { title: "Natural Earth", body: "Coastlines · Public domain" },
     googleMaps: { title: "Google Maps", body: "Maps and street-level views" },
     inter: { title: "Inter", body: "Typeface · SIL Open Font Licence" },
     lucide: { title: "Lucide", body: "Icons · ISC licence" },
