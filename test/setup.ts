@@ -4,6 +4,7 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  default: jest.requireActual("./fakes/FakeBottomSheet").FakeBottomSheet,
 }));
 jest.mock(
   "react-native-safe-area-context",

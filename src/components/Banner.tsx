@@ -6,6 +6,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { createStyles } from "@/theme/createStyles";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 import { Pressable } from "./Pressable";
@@ -55,7 +56,12 @@ export function Banner({
             {title}
           </Text>
         )}
-        <Text variant="caption" weight={title ? "regular" : "medium"} color={foreground}>
+        <Text
+          variant="caption"
+          weight={title ? "regular" : "medium"}
+          {...(isFloating && { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE })}
+          color={foreground}
+        >
           {message}
         </Text>
       </View>
