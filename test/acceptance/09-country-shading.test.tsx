@@ -12,7 +12,7 @@ it("fills a country of 5 places with the chosen colour at opacity 0.5", async ()
 
   await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Settings" })));
   await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Green" })));
-  await act(async () => fireEvent.press(screen.getByLabelText(/^Map(,|$)/)));
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Map" })));
 
   await waitFor(() => expect(getCountryFill("JP")).toBe("rgba(44, 138, 87, 0.5)"));
 });
