@@ -3,13 +3,7 @@ import ImageIcon from "lucide-react-native/icons/image";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement, type ReactNode } from "react";
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { FieldButton } from "@/components/FieldButton";
 import { IconButton } from "@/components/IconButton";
@@ -31,8 +25,6 @@ interface PhotoFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** In a narrower window, the half-width field has no room for text beside the thumbnail. */
-const MIN_LABELLED_WINDOW_WIDTH = 375;
 const NO_SUGGESTIONS: PhotoSuggestions = { visitDate: null, coordinate: null };
 
 export function PhotoField({
@@ -44,9 +36,6 @@ export function PhotoField({
   const runtime = useRuntime();
   const { files } = runtime.services;
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const replaceText =
-    width / fontScale >= MIN_LABELLED_WINDOW_WIDTH ? translate("photos.field.replace") : "";
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -90,7 +79,7 @@ export function PhotoField({
   return (
     <FieldButton
       label={translate("photos.field.label")}
-      value={value ? replaceText : translate("photos.field.add")}
+      value={translate(value ? "photos.field.replace" : "photos.field.add")}
       aria-label={translate(value ? "photos.field.replacePhoto" : "photos.field.add")}
       isPrompt={!value}
       icon={value ? ImageIcon : ImagePlus}

@@ -1,4 +1,5 @@
 import type { PhotoRef, Place } from "@/db/records";
+import type { FileStore } from "@/services/FileStore";
 import type { Runtime } from "@/state/createRuntime";
 
 import { releasePhoto } from "./releasePhoto";
@@ -9,11 +10,19 @@ export function commitPlacePhoto(
   { photo, previousPhotoId }: { photo: PhotoRef | null; previousPhotoId: string | null },
   writePlace: (photoId: string | null) => Place,
 ): Place {
-  const { journal } = runtime;
+  const { journal, services } = runtime;
   const place = journal.transact(() => {
-    if (photo && !journal.photos.findById(photo.id)) journal.photos.write([photo]);
+    if (photo && !journal.photos.findById(photo.id)) {
+      journal.photos.write([reconcileWithFiles(services.files, photo)]);
+    }
     return writePlace(photo?.id ?? null);
   });
   releasePhoto(runtime, previousPhotoId);
   return place;
+}
+
+/** Sync can release a photo, and its files, while the sheet still holds it. */
+function reconcileWithFiles(files: FileStore, photo: PhotoRef): PhotoRef {
+  if (files.exists(photo.thumbnailPath)) return photo;
+  return { ...photo, copiedPath: null, thumbnailState: "pendingDownload" };
 }

@@ -17,6 +17,7 @@ import { commitPlacePhoto } from "./commitPlacePhoto";
 import { createPhotoFromUri } from "./createPhotoFromUri";
 import { PhotoField } from "./PhotoField";
 import { releasePhoto } from "./releasePhoto";
+import { removePlacePhoto } from "./removePlacePhoto";
 import { useOriginalPhoto } from "./useOriginalPhoto";
 
 let runtime: TestRuntime;
@@ -96,6 +97,17 @@ describe("commitPlacePhoto", () => {
 
     expect(readPhotos(runtime)).toEqual([photo]);
     expect(listPhotoFiles(runtime)).toEqual([photo.thumbnailPath]);
+  });
+
+  test("queues a download for a photo that was released while the sheet was open", async () => {
+    const { place, photo } = await createPhotoPlace(runtime);
+    removePlacePhoto(runtime, place.id);
+
+    commitPlacePhoto(runtime, { photo, previousPhotoId: null }, (photoId) =>
+      runtime.journal.places.update(place.id, { photoId }),
+    );
+
+    expect(readPhotos(runtime)).toMatchObject([{ thumbnailState: "pendingDownload" }]);
   });
 
   test("stores no photo when the place cannot be written", async () => {
