@@ -1,6 +1,7 @@
 import { countMissingThumbnails } from "@/db/countMissingThumbnails";
 import { findRejectedRecords } from "@/db/findRejectedRecords";
 import { buildThumbnailPath, THUMBNAIL_DIRECTORY } from "@/db/photoPaths";
+import { commitPlacePhoto } from "@/features/photos/commitPlacePhoto";
 import { releasePhoto } from "@/features/photos/releasePhoto";
 import { removePlacePhoto } from "@/features/photos/removePlacePhoto";
 import { RELEASE_DELAY_MS } from "@/features/sync/reconcilePhotos";
@@ -185,6 +186,18 @@ it("fetches a released photo again when a later edit brings its place back", asy
   await advanceTime();
   expect(await readThumbnail(first, photoId)).toEqual(THUMBNAIL_BYTES);
   expect(first.journal.photos.findById(photoId)?.takenAt).toBe(TAKEN_AT);
+});
+
+it("fetches a released photo again when a form that still held it is saved", async () => {
+  const { first, second, placeId, photoId } = await createSharedPhoto();
+  const photo = first.journal.photos.findById(photoId)!;
+  removePlacePhoto(second, placeId);
+  await syncAfterReleaseDelay(first);
+  commitPlacePhoto(first, { photo, previousPhotoId: null }, () =>
+    first.journal.places.update(placeId, { photoId }),
+  );
+  await advanceTime();
+  expect(await readThumbnail(first, photoId)).toEqual(THUMBNAIL_BYTES);
 });
 
 it("keeps no record of a pulled photo that no place uses", async () => {

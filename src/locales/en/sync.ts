@@ -53,8 +53,7 @@ export const sync = {
     merge: { title: "Your places come along", detail: "This phone and your cloud are merged." },
     ifMerged: {
       title: "If you merge",
-      detail:
-        "This phone’s journal and the one you just signed in to become one. They can’t be separated later.",
+      detail: "The two journals become one, and can’t be separated later.",
     },
     ifDeclined: { title: "If you sign out", detail: "Both journals stay as they are." },
   },

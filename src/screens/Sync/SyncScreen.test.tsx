@@ -6,6 +6,7 @@ import { createSyncController } from "@/features/sync/createSyncController";
 
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
 import { buildPlaceFields, createPlaces } from "../../../test/factories";
+import { pressButton } from "../../../test/pressButton";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
 import { clearFaults, failRequests, interceptReply } from "../../../test/sync/faults";
 import { createPlaceWithPhoto } from "../../../test/sync/phones";
@@ -13,11 +14,13 @@ import { buildPhotoRecord, buildPlaceRecord } from "../../../test/sync/wireRecor
 
 const RUN_TIME_MS = 900;
 
-async function pressButton(
-  name: string | RegExp,
-  container: Pick<typeof screen, "getByRole"> = screen,
-) {
-  fireEvent.press(container.getByRole("button", { name }));
+async function pressAndSync(name: string | RegExp) {
+  await pressButton(name);
+  await advanceTimers(RUN_TIME_MS);
+}
+
+async function confirmDialog(name: string) {
+  fireEvent.press(getDialog().getByRole("button", { name }));
   await advanceTimers(RUN_TIME_MS);
 }
 
@@ -37,7 +40,7 @@ async function renderSignedIn() {
   return runtime;
 }
 
-async function edit(write: () => unknown) {
+async function runAndSync(write: () => unknown) {
   act(() => void write());
   await advanceTimers(RUN_TIME_MS);
 }
@@ -95,7 +98,7 @@ describe("signing in", () => {
     await renderApp({ runtime, initialUrl: "/sync" });
     await signIn(runtime, "ben");
     expect(getHeading("This is a different journal")).toBeVisible();
-    await pressButton(answer);
+    await pressAndSync(answer);
     expect(getHeading(expectedHeading)).toBeVisible();
   });
 });
@@ -104,14 +107,14 @@ describe("while signed in", () => {
   it("shows the progress of a long push", async () => {
     const runtime = await renderSignedIn();
     interceptReply(runtime, "pushRecords", () => new Promise(() => {}), 1);
-    await edit(() => createPlaces(runtime.journal, 600));
+    await runAndSync(() => createPlaces(runtime.journal, 600));
     expect(screen.getByText("Sending your changes: 500 of 600")).toBeVisible();
   });
 
   it("counts the changes that wait while offline", async () => {
     const { journal, services } = await renderSignedIn();
-    await edit(() => services.network.setOnline(false));
-    await edit(() => createPlaces(journal, 3));
+    await runAndSync(() => services.network.setOnline(false));
+    await runAndSync(() => createPlaces(journal, 3));
     expect(getHeading("3 changes waiting")).toBeVisible();
   });
 
@@ -127,23 +130,25 @@ describe("while signed in", () => {
   it("recovers from an unreachable server with Sync now", async () => {
     const runtime = await renderSignedIn();
     failRequests(runtime, "pullRecords");
-    await pressButton("Sync now");
+    await pressAndSync("Sync now");
     expect(getHeading("Can’t reach your cloud")).toBeVisible();
     clearFaults(runtime);
-    await pressButton("Sync now");
+    await pressAndSync("Sync now");
     expect(getHeading("Synced")).toBeVisible();
   });
 
   it("shows Sync off after the API's 401", async () => {
     const runtime = await renderSignedIn();
     failRequests(runtime, "pullRecords", new ApiError("unauthorized", "Not signed in", 401));
-    await pressButton("Sync now");
+    await pressAndSync("Sync now");
     expect(getHeading("Sync off")).toBeVisible();
   });
 
   it("opens the editor of a place that the server refused", async () => {
     const { journal } = await renderSignedIn();
-    await edit(() => journal.places.create(buildPlaceFields({ title: "Louvre", notes: "\0" })));
+    await runAndSync(() =>
+      journal.places.create(buildPlaceFields({ title: "Louvre", notes: "\0" })),
+    );
     expect(getHeading("1 item didn’t sync")).toBeVisible();
     await pressButton(/Louvre/);
     expect(screen.getByDisplayValue("Louvre")).toBeVisible();
@@ -155,7 +160,7 @@ describe("while signed in", () => {
     services.syncApi.server
       .getJournal("ada")
       .push([photo, buildPlaceRecord({ photoId: photo.id })]);
-    await pressButton("Sync now");
+    await pressAndSync("Sync now");
     await pressButton(action);
     expect(getDialog().getByText(/1 photo hasn’t reached this phone yet/)).toBeVisible();
   });
@@ -163,14 +168,14 @@ describe("while signed in", () => {
   it.each(["Sign out", "Delete cloud copy"])("shows Sync off after %s", async (action) => {
     await renderSignedIn();
     await pressButton(action);
-    await pressButton(action, getDialog());
+    await confirmDialog(action);
     expect(getHeading("Sync off")).toBeVisible();
   });
 
   it("stays signed in when the cloud copy could not be deleted", async () => {
     failRequests(await renderSignedIn(), "deleteJournal");
     await pressButton("Delete cloud copy");
-    await pressButton("Delete cloud copy", getDialog());
+    await confirmDialog("Delete cloud copy");
     expect(screen.getByText("Couldn’t delete your cloud copy")).toBeVisible();
     expect(getHeading("Synced")).toBeVisible();
   });
