@@ -3,6 +3,7 @@ import { z } from "zod";
 import { BUILT_IN_LISTS } from "@/db/builtInLists";
 import type { List, Place } from "@/db/records";
 import { placesTable } from "@/db/schema";
+import { toTimestamp } from "@/db/timestamps";
 import { countCodePoints, removeUnstorableCharacters } from "@/lib/text";
 
 import { listNameSchema } from "../lists/listFormSchema";
@@ -34,7 +35,13 @@ const MAX_LIST_ID_COUNT = 1_000;
 
 // A photo's id becomes part of a file path.
 const idSchema = z.guid().toLowerCase();
-export const timestampSchema = z.iso.datetime({ precision: 3 });
+
+/** Accepts any RFC 3339 spelling, because some JSON tools rewrite timestamps. */
+export const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(" ", "T"))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => toTimestamp(Date.parse(text)));
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -44,6 +44,7 @@ it.each<[string, (text: string) => string]>([
   ["a byte order mark", (text) => `\uFEFF${text}`],
   ["CRLF", (text) => text.replaceAll("\n", "\r\n")],
   ["indentation", (text) => JSON.stringify(JSON.parse(text), null, 4)],
+  ["timestamps in another zone", (text) => text.replaceAll("T10:00:00.000Z", " 15:30:00+05:30")],
   ["escaped characters", (text) => text.replaceAll("é", "\\u00e9")],
   [
     "its keys in another order",
