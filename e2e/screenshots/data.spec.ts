@@ -40,14 +40,15 @@ test("backup", async ({ page }) => {
   await openWithPremium(page, "/backup");
   await captureState(page, "Nothing to back up yet", "backup-empty");
   await runDevCommand(page, "loadSampleJournal");
-  await captureState(page, "Create backup", "backup");
+  await captureState(page, "countries ·", "backup");
 
   await runDevCommand(page, "setDocumentFault", "storageFull");
   await pressButton(page, "Create backup");
   await captureState(page, "enough space", "backup-failure");
   await runDevCommand(page, "createPlaces", [{ photoId: crypto.randomUUID() }]);
   await runDevCommand(page, "setDocumentFault", "stall");
-  await pressButton(page, "Retry");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Create backup");
   await captureState(page, "Back up anyway", "backup-missing-photos");
   await pressButton(page, "Back up anyway");
   await captureState(page, "Making your backup", "backup-progress");

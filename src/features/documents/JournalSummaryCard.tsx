@@ -5,12 +5,10 @@ import { Card } from "@/components/Card";
 import { Row } from "@/components/Row";
 import type { Pin } from "@/db/records";
 import { translate } from "@/locales/translate";
-import { useSetting } from "@/state/useSetting";
 import { SPACING } from "@/theme/tokens";
-import { useTheme } from "@/theme/useTheme";
 
 import { computeFillOpacities } from "../map/shading";
-import { WorldMap } from "../map/WorldMap";
+import { VisitedCountriesMap } from "../stats/VisitedCountriesMap";
 
 interface JournalSummaryCardProps {
   pins: readonly Pin[];
@@ -21,11 +19,10 @@ interface JournalSummaryCardProps {
 /** Shows what a file holds, or will hold. */
 export function JournalSummaryCard(props: JournalSummaryCardProps): ReactElement {
   const { pins, listCount, photoCount } = props;
-  const { colors } = useTheme();
-  const fillColor = useSetting("countryFillColor");
   const fillOpacityByCountry = useMemo(() => computeFillOpacities(pins), [pins]);
+  const countryCount = fillOpacityByCountry.size;
   const details = [
-    translate("common.countryCount", { count: fillOpacityByCountry.size }),
+    countryCount && translate("common.countryCount", { count: countryCount }),
     translate("documents.listCount", { count: listCount }),
     photoCount && translate("documents.photoCount", { count: photoCount }),
   ];
@@ -33,14 +30,7 @@ export function JournalSummaryCard(props: JournalSummaryCardProps): ReactElement
   return (
     <Card style={styles.card}>
       <View aria-hidden>
-        <WorldMap
-          waterColor={colors.mapWater}
-          landColor={colors.mapLand}
-          borderColor={colors.mapBorder}
-          fillColor={fillColor}
-          fillOpacityByCountry={fillOpacityByCountry}
-          style={styles.map}
-        />
+        <VisitedCountriesMap fillOpacityByCountry={fillOpacityByCountry} aspectRatio={2.1} />
       </View>
       <Row
         emphasis="large"
@@ -51,4 +41,4 @@ export function JournalSummaryCard(props: JournalSummaryCardProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ card: { marginTop: SPACING.sm }, map: { aspectRatio: 2.1 } });
+const styles = StyleSheet.create({ card: { marginTop: SPACING.sm } });

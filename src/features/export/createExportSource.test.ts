@@ -1,5 +1,5 @@
 import { parse } from "csv-parse/sync";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
 import type { NewPlace } from "@/db/createPlaceRepository";

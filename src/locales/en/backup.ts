@@ -40,8 +40,7 @@ export const backup = {
   },
   duplicates: {
     title: "Replace duplicates?",
-    message:
-      "You already have %{records} from this backup. Replacing undoes any changes made since then.",
+    message: "You already have %{records} from this backup. Replacing undoes your later changes.",
     placesAndLists: "%{places} and %{lists}",
     replace: "Replace",
     keep: "Keep mine",

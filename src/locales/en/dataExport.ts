@@ -2,7 +2,7 @@ export const dataExport = {
   title: "Export",
   format: "Format",
   formats: {
-    csv: { name: "CSV", description: "For Excel, Numbers and other spreadsheets" },
+    csv: { name: "CSV", description: "For spreadsheets such as Excel" },
     gpx: { name: "GPX", description: "For map apps and GPS devices" },
     json: { name: "JSON", description: "Every detail of your places and lists" },
   },

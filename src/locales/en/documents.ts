@@ -3,7 +3,7 @@ export const documents = {
   photoCount: { one: "1 photo", other: "%{count} photos" },
   keepOpen: "Keep Roamink open until this finishes.",
   percentage: "%{percentage}%",
-  readyMessage: "If you didn’t save or send it, you can share it again.",
+  readyMessage: "Not saved or sent yet? Share it again.",
   shareAgain: "Share again",
   kilobytes: "%{size} KB",
   megabytes: "%{size} MB",
@@ -12,8 +12,9 @@ export const documents = {
     unknown: "Something went wrong on this phone. Please try again.",
     tooLarge:
       "A backup holds up to %{placeCount} places, %{listCount} lists and %{gigabyteCount} GB. This one is larger.",
-    notBackup: "This file isn’t a Roamink backup. Look for one named “roamink-backup”.",
-    export: "This file is an export, which can’t be restored. Look for one named “roamink-backup”.",
+    notBackup: "This file isn’t a Roamink backup. Choose a file made with Create backup.",
+    export:
+      "This file is an export, which can’t be restored. Choose a file made with Create backup.",
     newerVersion:
       "This backup comes from a newer version of Roamink. Update the app to restore it.",
     truncated: "This backup is cut short. It may not have finished downloading or copying.",

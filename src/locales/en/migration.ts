@@ -6,7 +6,7 @@ export const migration = {
   },
   done: {
     title: { one: "1 place brought over.", other: "%{count} places brought over." },
-    message: "Cities and countries will fill in when you’re online.",
+    message: "Cities and countries fill in when you’re online.",
   },
   unusable: {
     title: {

@@ -1,6 +1,4 @@
 import Braces from "lucide-react-native/icons/braces";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import MapPinned from "lucide-react-native/icons/map-pinned";
 import Table from "lucide-react-native/icons/table";
 import type { ReactElement } from "react";
@@ -9,11 +7,11 @@ import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { IconTile } from "@/components/IconTile";
 import { Pressable } from "@/components/Pressable";
+import { RadioMark } from "@/components/RadioMark";
 import { Row } from "@/components/Row";
 import { EXPORT_EXTENSIONS, type ExportExtension } from "@/features/export/createExportSource";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { translate } from "@/locales/translate";
-import { useTheme } from "@/theme/useTheme";
 
 const ICONS = { csv: Table, gpx: MapPinned, json: Braces };
 
@@ -23,8 +21,6 @@ interface FormatPickerProps {
 }
 
 export function FormatPicker({ value, onChange }: FormatPickerProps): ReactElement {
-  const { colors } = useTheme();
-
   function selectFormat(extension: ExportExtension): void {
     playSelectionHaptic();
     onChange(extension);
@@ -46,13 +42,7 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
               title={translate(`dataExport.formats.${extension}.name`)}
               subtitle={translate(`dataExport.formats.${extension}.description`)}
               leading={<IconTile icon={ICONS[extension]} size={40} />}
-              trailing={
-                extension === value ? (
-                  <CircleCheck size={26} color={colors.onAccent} fill={colors.accent} />
-                ) : (
-                  <Circle size={26} strokeWidth={1.5} color={colors.borderStrong} />
-                )
-              }
+              trailing={<RadioMark isSelected={extension === value} />}
             />
           </Pressable>
         ))}

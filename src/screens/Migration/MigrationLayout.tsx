@@ -23,7 +23,7 @@ export function MigrationLayout(props: MigrationLayoutProps): ReactElement {
       <View style={styles.logo}>
         <AppLogo />
       </View>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
       {!!message && (
@@ -39,5 +39,6 @@ export function MigrationLayout(props: MigrationLayoutProps): ReactElement {
 const styles = StyleSheet.create({
   content: { justifyContent: "center", gap: SPACING.sm, paddingTop: SPACING.xxl },
   logo: { alignItems: "center", marginBottom: SPACING.lg },
+  title: { paddingHorizontal: SPACING.lg },
   details: { gap: SPACING.sm, marginTop: SPACING.xl },
 });

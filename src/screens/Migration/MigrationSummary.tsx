@@ -11,7 +11,7 @@ import type { MigrationResult } from "@/features/migration/migrateLegacyStore";
 import { translate } from "@/locales/translate";
 
 const SHOWN_NAME_COUNT = 5;
-const SHOWN_NAME_LENGTH = 40;
+const SHOWN_NAME_LENGTH = 24;
 
 /** Lists what could not be carried over in full. */
 export function MigrationSummary(result: MigrationResult): ReactElement | null {

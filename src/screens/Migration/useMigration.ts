@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { migrateLegacyStore, type MigrationResult } from "@/features/migration/migrateLegacyStore";
 import { useTask, type Progress } from "@/lib/useTask";
@@ -24,19 +24,17 @@ export function useMigration(): Migration {
     status: runtime.stores.settings.getState().migrationDone ? "closed" : "running",
   }));
 
-  const migrate = useCallback(async (): Promise<void> => {
-    const outcome = await run((reportProgress) => migrateLegacyStore(runtime, reportProgress));
-    if (outcome.status === "done") {
-      setState(outcome.value ? { status: "done", result: outcome.value } : { status: "closed" });
-    } else if (outcome.status === "failed") {
-      const isStorageFull = isStorageFullError(runtime.services.files, outcome.error);
-      setState({ status: "failed", isStorageFull });
-    }
-  }, [run, runtime]);
-
   useEffect(() => {
-    if (state.status === "running") void migrate();
-  }, [state, migrate]);
+    if (state.status !== "running") return;
+    void run((reportProgress) => migrateLegacyStore(runtime, reportProgress)).then((outcome) => {
+      if (outcome.status === "done") {
+        setState(outcome.value ? { status: "done", result: outcome.value } : { status: "closed" });
+      } else if (outcome.status === "failed") {
+        const isStorageFull = isStorageFullError(runtime.services.files, outcome.error);
+        setState({ status: "failed", isStorageFull });
+      }
+    });
+  }, [state, run, runtime]);
 
   return {
     state,
