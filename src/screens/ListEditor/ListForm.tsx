@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingTop: SPACING.xs },
   preview: { marginRight: SPACING.sm },
   // Eight full touch targets fit in one row on a 375 pt phone.
-  swatches: { marginHorizontal: -SPACING.md },
+  swatches: { marginHorizontal: -9 },
 });

@@ -7,7 +7,10 @@ import type { List } from "@/db/records";
 import { ListTile } from "@/features/lists/ListTile";
 import { translate } from "@/locales/translate";
 
-type ListRowProps = Pick<RowProps, "leading" | "trailing" | "hasChevron" | "onPress" | "style"> & {
+type ListRowProps = Pick<
+  RowProps,
+  "leading" | "numberOfLines" | "trailing" | "hasChevron" | "onPress" | "style"
+> & {
   /** Without it the row stands for "All places". */
   list?: List;
   placeCount?: number;

@@ -85,6 +85,7 @@ export function SortableListRow({
           placeCount={placeCount}
           leading={isNarrow ? <ColorDot color={list.color} /> : <ListTile list={list} />}
           trailing={controls}
+          numberOfLines={1}
           style={styles.row}
         />
       </Card>
