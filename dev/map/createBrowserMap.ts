@@ -2,7 +2,7 @@ import * as Leaflet from "leaflet";
 import { createContext, use } from "react";
 import type { Camera, EdgePadding, LatLng, Point } from "react-native-maps";
 
-import { getZoomForWorldSize } from "@/features/map/mercator";
+import { getZoomForWorldSize } from "@/lib/mercator";
 import type { MapHandle } from "@/services/MapComponents";
 
 import { createPainter, type Painter } from "./createPainter";

@@ -1,7 +1,7 @@
 import type * as Leaflet from "leaflet";
 
 import { loadCountryShapes } from "@/features/map/countryShapes";
-import { getWorldSize } from "@/features/map/mercator";
+import { getWorldSize } from "@/lib/mercator";
 
 import { drawCityLabels } from "./drawCityLabels";
 import { drawStreetPattern } from "./drawStreetPattern";

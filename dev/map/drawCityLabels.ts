@@ -1,4 +1,4 @@
-import { projectCoordinate } from "@/features/map/mercator";
+import { projectCoordinate } from "@/lib/mercator";
 import { FONT_FAMILIES } from "@/theme/fonts";
 
 import cityRows from "./data/cities.json";

@@ -1,6 +1,6 @@
-import type { LatLng } from "react-native-maps";
+import { projectCoordinate, type WorldPoint } from "@/lib/mercator";
 
-import { projectCoordinate, type WorldPoint } from "@/features/map/mercator";
+import type { LatLng } from "react-native-maps";
 
 /** The part of one copy of the world that the canvas shows, in world units. */
 export interface Frame {

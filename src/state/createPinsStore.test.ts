@@ -9,13 +9,22 @@ async function createStoreWithPlace() {
   return { ...runtime, id, getPins: () => runtime.stores.pins.getState().pins };
 }
 
-it("keeps the same pins when a title or the notes change", async () => {
-  const { journal, id, getPins } = await createStoreWithPlace();
-  const pins = getPins();
+it("keeps its state when a title or the notes change", async () => {
+  const { journal, stores, id } = await createStoreWithPlace();
+  const state = stores.pins.getState();
 
   journal.places.update(id, { title: "Bistro", notes: "Open late" });
 
-  expect(getPins()).toBe(pins);
+  expect(stores.pins.getState()).toBe(state);
+});
+
+it("replaces its state when a place moves", async () => {
+  const { journal, stores, id } = await createStoreWithPlace();
+  const state = stores.pins.getState();
+
+  journal.places.update(id, TOKYO);
+
+  expect(stores.pins.getState()).not.toBe(state);
 });
 
 it.each([TOKYO, { countryCode: "BE" }, { listIds: [BUILT_IN_LIST_IDS.nature] }])(

@@ -4,27 +4,43 @@ import type { Journal } from "@/db/createJournal";
 import { readPins } from "@/db/readPins";
 import type { Pin, Place } from "@/db/records";
 import { isSameCoordinate } from "@/lib/coordinates";
+import { projectLatitude, projectLongitude, type WorldPoint } from "@/lib/mercator";
+
+/** A pin with its Web Mercator position, which is too costly to compute on every pan. */
+export type ProjectedPin = Pin & WorldPoint;
 
 export interface PinsState {
-  /** Every live place by id. The map keeps its identity until a pin's field changes. */
-  pins: ReadonlyMap<string, Pin>;
+  /**
+   * Every live place by id. It is updated in place, so that a write costs the same in a journal of
+   * any size: watch the state object, which is replaced when a pin's field changes.
+   */
+  pins: ReadonlyMap<string, ProjectedPin>;
+}
+
+export function projectPin({ id, latitude, longitude, countryCode, listIds }: Pin): ProjectedPin {
+  const x = projectLongitude(longitude);
+  return { id, latitude, longitude, countryCode, listIds, x, y: projectLatitude(latitude) };
+}
+
+export function projectPins(pins: readonly Pin[]): Map<string, ProjectedPin> {
+  const projectedPins = new Map<string, ProjectedPin>();
+  for (const pin of pins) projectedPins.set(pin.id, projectPin(pin));
+  return projectedPins;
 }
 
 export function createPinsStore(journal: Journal): StoreApi<PinsState> {
-  const store = createStore<PinsState>(() => ({
-    pins: new Map(readPins(journal.database).map((pin) => [pin.id, pin])),
-  }));
+  const pins = projectPins(readPins(journal.database));
+  const store = createStore<PinsState>(() => ({ pins }));
 
   journal.subscribe(({ places }) => {
-    const currentPins = store.getState().pins;
-    if (places.every((place) => isPinCurrent(currentPins.get(place.id), place))) return;
-
-    const pins = new Map(currentPins);
-    for (const { id, latitude, longitude, countryCode, listIds, deletedAt } of places) {
-      if (deletedAt) pins.delete(id);
-      else pins.set(id, { id, latitude, longitude, countryCode, listIds });
+    let hasChanged = false;
+    for (const place of places) {
+      if (isPinCurrent(pins.get(place.id), place)) continue;
+      if (place.deletedAt) pins.delete(place.id);
+      else pins.set(place.id, projectPin(place));
+      hasChanged = true;
     }
-    store.setState({ pins });
+    if (hasChanged) store.setState({ pins });
   });
 
   return store;

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { Pin } from "@/db/records";
 import type { MapHandle } from "@/services/MapComponents";
+import { projectPin } from "@/state/createPinsStore";
 
 import { groupOverlappingPins } from "./clusterPins";
 import { CountryFills } from "./CountryFills";
@@ -55,7 +56,7 @@ export function MapPreview({
   const [size, updateSize] = useLayoutSize(ESTIMATED_SIZE);
 
   const { camera, drawnPins } = useMemo(() => {
-    const sample = takeSample(pins);
+    const sample = takeSample(pins).map(projectPin);
     const camera = fitCamera(sample, getPaddedSize(size, PADDING), maxZoom) ?? WORLD_CAMERA;
     const visiblePins = findInViewport(sample, { camera, size, padding: PADDING });
     const groups = groupOverlappingPins(visiblePins, camera.zoom).slice(0, MAX_MARKER_COUNT);

@@ -1,3 +1,5 @@
+import { projectPin } from "@/state/createPinsStore";
+
 import { clusterPins } from "./clusterPins";
 import { getScreenPoint } from "./viewport";
 
@@ -13,7 +15,7 @@ function buildPins(count, { latitude, longitude }, step = 0.001) {
     longitude: longitude + (index % 20) * step,
     countryCode: null,
     listIds: [],
-  }));
+  })).map(projectPin);
 }
 
 function buildViewport(center, zoom = 5) {

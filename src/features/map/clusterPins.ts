@@ -1,15 +1,15 @@
-import type { Pin } from "@/db/records";
 import { type Coordinate, formatDegrees } from "@/lib/coordinates";
+import { getWorldSize, unprojectPoint } from "@/lib/mercator";
+import type { ProjectedPin } from "@/state/createPinsStore";
 
 import { CELL_SIZE, type CellGroup, getColumnCount, groupByCell } from "./groupByCell";
-import { getWorldSize, unprojectPoint } from "./mercator";
 import { createViewportTest, findInViewport, type MapViewport } from "./viewport";
 
 /** What one marker stands for: a single pin, or several that would overlap. */
 export interface PinGroup {
   key: string;
   coordinate: Coordinate;
-  pins: Pin[];
+  pins: ProjectedPin[];
 }
 
 export const MAX_UNCLUSTERED_PIN_COUNT = 200;
@@ -20,7 +20,7 @@ const OVERSCAN = 2 * CELL_SIZE;
 const MIN_CLUSTER_DISTANCE = 48;
 const NEIGHBOUR_OFFSETS = [-1, 0, 1];
 
-function groupByCoordinate(pins: readonly Pin[]): PinGroup[] {
+function groupByCoordinate(pins: readonly ProjectedPin[]): PinGroup[] {
   const groups = new Map<string, PinGroup>();
   for (const pin of pins) {
     const key = `${formatDegrees(pin.latitude)},${formatDegrees(pin.longitude)}`;
@@ -32,12 +32,18 @@ function groupByCoordinate(pins: readonly Pin[]): PinGroup[] {
 }
 
 /** Joins each cell to a larger neighbour whose marker would overlap its own. */
-function mergeOverlappingCells(cells: CellGroup<Pin>[], zoom: number): CellGroup<Pin>[] {
+function mergeOverlappingCells(
+  cells: CellGroup<ProjectedPin>[],
+  zoom: number,
+): CellGroup<ProjectedPin>[] {
   const columnCount = getColumnCount(zoom);
   const minDistance = MIN_CLUSTER_DISTANCE / getWorldSize(Math.floor(zoom));
-  const keptCells = new Map<number, CellGroup<Pin>>();
+  const keptCells = new Map<number, CellGroup<ProjectedPin>>();
 
-  function findOverlappingCell({ index, center }: CellGroup<Pin>): CellGroup<Pin> | undefined {
+  function findOverlappingCell({
+    index,
+    center,
+  }: CellGroup<ProjectedPin>): CellGroup<ProjectedPin> | undefined {
     const column = index % columnCount;
     for (const rowOffset of NEIGHBOUR_OFFSETS) {
       for (const columnOffset of NEIGHBOUR_OFFSETS) {
@@ -63,7 +69,7 @@ function mergeOverlappingCells(cells: CellGroup<Pin>[], zoom: number): CellGroup
 }
 
 /** Groups `pins` so that no two markers overlap at `zoom`. Returns the largest groups first. */
-export function groupOverlappingPins(pins: readonly Pin[], zoom: number): PinGroup[] {
+export function groupOverlappingPins(pins: readonly ProjectedPin[], zoom: number): PinGroup[] {
   return mergeOverlappingCells(groupByCell(pins, zoom), zoom).map(({ index, items, center }) => ({
     key: `${Math.floor(zoom)}/${index}`,
     coordinate: unprojectPoint(center),
@@ -72,14 +78,14 @@ export function groupOverlappingPins(pins: readonly Pin[], zoom: number): PinGro
 }
 
 /** Returns the markers for `viewport`: every pin, or clusters when over 200 pins are visible. */
-export function clusterPins(pins: readonly Pin[], viewport: MapViewport): PinGroup[] {
+export function clusterPins(pins: readonly ProjectedPin[], viewport: MapViewport): PinGroup[] {
   if (pins.length <= MAX_UNCLUSTERED_PIN_COUNT) return groupByCoordinate(pins);
 
   const nearbyPins = findInViewport(pins, viewport, OVERSCAN);
   if (nearbyPins.length <= MAX_UNCLUSTERED_PIN_COUNT) return groupByCoordinate(nearbyPins);
 
   const isVisible = createViewportTest(viewport);
-  const visiblePins: Pin[] = [];
+  const visiblePins: ProjectedPin[] = [];
   for (const pin of nearbyPins) {
     if (isVisible(pin)) visiblePins.push(pin);
     if (visiblePins.length > MAX_UNCLUSTERED_PIN_COUNT) {

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 
+import { getWorldSize } from "@/lib/mercator";
+
 import { findClusterCamera } from "./findClusterCamera";
 import { fitCamera, MIN_ZOOM, NEIGHBOURHOOD_ZOOM } from "./fitCamera";
-import { getWorldSize } from "./mercator";
 import { findInViewport } from "./viewport";
 
 const SIZE = { width: 390, height: 700 };

@@ -1,7 +1,13 @@
 import type { Coordinate } from "@/lib/coordinates";
+import {
+  getZoomForWorldSize,
+  projectCoordinate,
+  projectLatitude,
+  projectLongitude,
+  unprojectPoint,
+} from "@/lib/mercator";
 
 import { groupByCell } from "./groupByCell";
-import { getZoomForWorldSize, projectLatitude, projectLongitude, unprojectPoint } from "./mercator";
 import { findInViewport, type MapCamera } from "./viewport";
 import type { Size } from "./worldOutline";
 
@@ -47,7 +53,7 @@ function fitAll(coordinates: readonly Coordinate[], size: Size): MapCamera {
 
 /** Returns the mean position of the most crowded part of the world. */
 function findDensestCoordinate(coordinates: readonly Coordinate[]): Coordinate | undefined {
-  const [densestCell] = groupByCell(coordinates, MIN_ZOOM);
+  const [densestCell] = groupByCell(coordinates.map(projectCoordinate), MIN_ZOOM);
   return densestCell && unprojectPoint(densestCell.center);
 }
 

@@ -1,6 +1,4 @@
-import type { Coordinate } from "@/lib/coordinates";
-
-import { getWorldSize, projectLatitude, projectLongitude, type WorldPoint } from "./mercator";
+import { getWorldSize, type WorldPoint } from "@/lib/mercator";
 
 export interface CellGroup<Item> {
   /** Identifies the cell among those of the same zoom level. */
@@ -20,7 +18,7 @@ export function getColumnCount(zoom: number): number {
  * Buckets `items` into 64 pt cells at the integer zoom, in one pass. The cells are anchored to the
  * world, so a pan leaves the groups unchanged. Returns the largest group first.
  */
-export function groupByCell<Item extends Coordinate>(
+export function groupByCell<Item extends WorldPoint>(
   items: readonly Item[],
   zoom: number,
 ): CellGroup<Item>[] {
@@ -29,8 +27,8 @@ export function groupByCell<Item extends Coordinate>(
 
   for (const item of items) {
     // Longitude 180 is the same meridian as -180.
-    const x = projectLongitude(item.longitude) % 1;
-    const y = projectLatitude(item.latitude);
+    const x = item.x === 1 ? 0 : item.x;
+    const { y } = item;
     const index = Math.floor(y * columnCount) * columnCount + Math.floor(x * columnCount);
     const cell = cells.get(index);
     if (cell === undefined) {

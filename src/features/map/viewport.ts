@@ -1,8 +1,8 @@
 import type { EdgePadding, Point } from "react-native-maps";
 
 import type { Coordinate } from "@/lib/coordinates";
+import { getWorldSize, projectCoordinate, unprojectPoint } from "@/lib/mercator";
 
-import { getWorldSize, projectCoordinate, unprojectPoint } from "./mercator";
 import type { Size } from "./worldOutline";
 
 export interface MapCamera {

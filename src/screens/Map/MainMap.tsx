@@ -16,6 +16,7 @@ import { useStartNewPlace } from "@/features/places/useStartNewPlace";
 import type { Coordinate } from "@/lib/coordinates";
 import { playDropHaptic } from "@/lib/haptics";
 import { translate } from "@/locales/translate";
+import type { ProjectedPin } from "@/state/createPinsStore";
 
 import { AddAtCenterAction } from "./AddAtCenterAction";
 import { DroppingPin } from "./DroppingPin";
@@ -26,7 +27,7 @@ import { useDraftPin } from "./useDraftPin";
 import { useMainCamera } from "./useMainCamera";
 
 interface MainMapProps {
-  pins: readonly Pin[];
+  pins: readonly ProjectedPin[];
   isHidden: boolean;
 }
 

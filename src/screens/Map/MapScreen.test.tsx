@@ -3,8 +3,8 @@ import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
 import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
-import { getWorldSize } from "@/features/map/mercator";
 import { PinShape } from "@/features/map/PinShape";
+import { getWorldSize } from "@/lib/mercator";
 
 import { createTestRuntime } from "../../../test/createTestRuntime";
 import { buildPlaceFields, createPlaces, PARIS, TOKYO } from "../../../test/factories";

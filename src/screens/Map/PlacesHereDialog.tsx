@@ -46,7 +46,7 @@ function PinRow({ pin }: { pin: Pin }): ReactNode {
 export function PlacesHereDialog({ pins, onClose }: PlacesHereDialogProps): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const livePins = useStore(useRuntime().stores.pins, (state) => state.pins);
+  const livePins = useStore(useRuntime().stores.pins).pins;
   const listedPins = pins.filter(({ id }) => livePins.has(id));
   if (!isFocused || listedPins.length === 0) return null;
 

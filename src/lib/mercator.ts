@@ -1,4 +1,4 @@
-import type { Coordinate } from "@/lib/coordinates";
+import type { Coordinate } from "./coordinates";
 
 /** A Web Mercator position. The world spans 0 to 1, eastwards and southwards. */
 export interface WorldPoint {
