@@ -52,11 +52,22 @@ export function Row({
   style,
 }: RowProps): ReactElement {
   const { colors } = useTheme();
+  // In the title's line, the value drops below the title when large text leaves no room for both.
+  const isValueInTitleLine = !subtitle && numberOfLines === undefined;
+  const valueText = !!value && (
+    <Text
+      variant={emphasis === "regular" ? "body" : "caption"}
+      color="textMuted"
+      style={!isValueInTitleLine && styles.value}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <View style={!!badge && styles.titleLine}>
+        <View style={styles.titleLine}>
           <Text
             {...TITLE_STYLES[emphasis]}
             color={isDisabled ? "textMuted" : titleColor}
@@ -65,6 +76,7 @@ export function Row({
           >
             {title}
           </Text>
+          {isValueInTitleLine && valueText}
           {badge}
         </View>
         {!!subtitle && (
@@ -78,16 +90,7 @@ export function Row({
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text
-          variant={emphasis === "regular" ? "body" : "caption"}
-          color="textMuted"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      {!isValueInTitleLine && valueText}
       {trailing}
       {hasChevron && <ChevronRight size={18} color={colors.textMuted} style={styles.chevron} />}
     </>
@@ -126,6 +129,6 @@ const styles = StyleSheet.create({
   },
   // Keeps a right-to-left title beside its leading picture.
   text: { flexShrink: 1, textAlign: "left" },
-  value: { maxWidth: "45%" },
+  value: { maxWidth: "45%", textAlign: "right" },
   chevron: { marginLeft: -SPACING.xs },
 });

@@ -67,8 +67,6 @@ export function MapStylePicker(): ReactElement {
               weight={isSelected ? "semibold" : "medium"}
               color={isSelected ? "accent" : "textMuted"}
               align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
             >
               {name}
             </Text>
@@ -80,10 +78,11 @@ export function MapStylePicker(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  group: { flexDirection: "row", paddingHorizontal: 10 },
-  option: { flex: 1, gap: 2 },
+  group: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, paddingHorizontal: 10 },
+  // Five share a row, and wrap when large text widens their names.
+  option: { flexGrow: 1, minWidth: "19.5%", gap: 2 },
   ring: { padding: 2, borderWidth: 2, borderColor: "transparent", borderRadius: radii.card },
-  preview: { aspectRatio: 1.1, borderRadius: radii.small },
+  preview: { height: 50, borderRadius: radii.small },
   selectedRing: { borderColor: colors.accent },
   lock: {
     position: "absolute",
