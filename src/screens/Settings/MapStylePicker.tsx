@@ -80,7 +80,7 @@ export function MapStylePicker(): ReactElement {
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   group: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, paddingHorizontal: 10 },
   // Five share a row, and wrap when large text widens their names.
-  option: { flexGrow: 1, minWidth: "19.5%", gap: 2 },
+  option: { minWidth: "19.9%", gap: 2 },
   ring: { padding: 2, borderWidth: 2, borderColor: "transparent", borderRadius: radii.card },
   preview: { height: 50, borderRadius: radii.small },
   selectedRing: { borderColor: colors.accent },
