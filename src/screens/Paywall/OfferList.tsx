@@ -7,6 +7,7 @@ import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { Pressable } from "@/components/Pressable";
+import { RadioMark } from "@/components/RadioMark";
 import { Text } from "@/components/Text";
 import { computeYearlySaving } from "@/features/premium/computeYearlySaving";
 import { playSelectionHaptic } from "@/lib/haptics";
@@ -39,7 +40,7 @@ export function OfferList({
       >
         {PREMIUM_PRODUCTS.map((product) => (
           <View key={product} style={styles.offer}>
-            <View style={[styles.radio, styles.skeletonRadio]} />
+            <View style={[styles.skeleton, styles.skeletonRadio]} />
             <View style={styles.details}>
               <View style={styles.skeleton} />
               <View style={styles.skeleton} />
@@ -102,7 +103,7 @@ function OfferOption({ offer, saving, isSelected, onSelect }: OfferOptionProps):
       onPress={selectOffer}
       style={[styles.offer, isSelected && styles.selectedOffer]}
     >
-      <View style={[styles.radio, isSelected && styles.selectedRadio]} />
+      <RadioMark isSelected={isSelected} />
       <View style={styles.details}>
         <View style={styles.name}>
           <Text weight="semibold">{translate(`paywall.products.${product}.name`)}</Text>
@@ -135,14 +136,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentSoft,
   },
-  radio: {
-    width: 22,
-    height: 22,
-    borderWidth: 1.5,
-    borderColor: colors.borderStrong,
-    borderRadius: radii.pill,
-  },
-  selectedRadio: { borderWidth: 7, borderColor: colors.accent, backgroundColor: colors.surface },
   details: {
     flex: 1,
     flexDirection: "row",
@@ -157,6 +150,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  skeletonRadio: { borderColor: colors.border },
+  skeletonRadio: { width: 22, height: 22 },
   notice: { paddingVertical: spacing.lg },
 }));
