@@ -9,6 +9,7 @@ import {
   listPhotoFiles,
   readPhotos,
 } from "../../../../test/photoHelpers";
+import { pickPhoto } from "../pickPhoto";
 import { removePlacePhoto } from "../removePlacePhoto";
 import { COMMIT_BATCH_SIZE } from "./importPhotos";
 
@@ -57,6 +58,18 @@ test("stores coordinates that arrive as strings as numbers", async () => {
   const { places } = await importLibrary(runtime);
 
   expect(places).toMatchObject([{ latitude: 51.4779, longitude: 0 }]);
+});
+
+test("skips a photo that was attached in the place sheet on another phone", async () => {
+  const { photoLibrary } = runtime.services;
+  const creationTime = Date.parse("2026-07-01T10:00:00Z");
+  photoLibrary.setAssets([{ creationTime, exifTime: "2026:07:01 12:00:00" }]);
+  photoLibrary.configure({ pickedAssetId: "asset-1" });
+  const { photo } = await pickPhoto(runtime);
+  runtime.journal.photos.write([{ ...photo, libraryAssetId: null }]);
+  createPlaces(runtime.journal, 1, { photoId: photo.id });
+
+  expect(await importLibrary(runtime)).toMatchObject({ places: [], alreadyAddedCount: 1 });
 });
 
 test("dates a photo without any time today", async () => {

@@ -33,8 +33,12 @@ export async function prepareAsset(
 
   const exifTime = await photoLibrary.readExifTime(assetId);
   const taken = resolveTakenTime({ exifTime, creationTime, location });
-  const takenTime = taken && Date.parse(taken.takenAt);
-  if (importedPhotos.has({ assetId, takenTime, location })) return "alreadyAdded";
+  // A photo attached in the place sheet was dated without the library's creation time.
+  const takenFromExif = resolveTakenTime({ exifTime, creationTime: null, location });
+  const isImported = [taken, takenFromExif].some((time) =>
+    importedPhotos.has({ assetId, takenTime: time && Date.parse(time.takenAt), location }),
+  );
+  if (isImported) return "alreadyAdded";
 
   const shouldCopyOriginal = !runtime.stores.settings.getState().shouldKeepOriginalsInLibrary;
   const photo = await createPhotoFromUri(runtime, {
