@@ -2,11 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { captureScreenshot } from "../support/captureScreenshot";
 import { openApp, runDevCommand } from "../support/preview";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/test";
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 async function captureState(page: Page, text: string, name: string): Promise<void> {
   await expect(page.getByText(text).first()).toBeVisible();

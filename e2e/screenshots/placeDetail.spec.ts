@@ -5,6 +5,7 @@ import type { Place } from "@/db/records";
 
 import { captureScreenshot } from "../support/captureScreenshot";
 import { openApp, runDevCommand } from "../support/preview";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/test";
 
 const TOKYO = {
@@ -14,10 +15,6 @@ const TOKYO = {
   countryCode: "JP",
   address: "Tokyo, Japan",
 };
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function openNewPlace(page: Page, fields: Partial<Place>) {
   const [place] = (await runDevCommand(page, "createPlaces", [fields])) as Place[];

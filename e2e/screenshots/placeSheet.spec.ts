@@ -3,14 +3,11 @@ import type { Page } from "@playwright/test";
 import { captureScreenshot } from "../support/captureScreenshot";
 import { longPressMap } from "../support/map";
 import { openApp, runDevCommand } from "../support/preview";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/test";
 
 const CASCAIS = { latitude: 38.7, longitude: -9.42 };
 const LONG_TITLE = "鴨川沿いの小さな喫茶店で朝のコーヒーを飲んだ".repeat(6);
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 async function createPlace(page: Page, fields: object) {
   const [place] = (await runDevCommand(page, "createPlaces", [fields])) as [{ id: string }];

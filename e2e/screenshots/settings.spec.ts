@@ -2,11 +2,8 @@ import type { Page, Route } from "@playwright/test";
 
 import { captureScreenshot } from "../support/captureScreenshot";
 import { openApp, runDevCommand } from "../support/preview";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/test";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).click();
-}
 
 function createPlaces(page: Page, count: number): Promise<unknown> {
   return runDevCommand(page, "createPlaces", Array(count).fill({ countryCode: "FR" }));

@@ -5,6 +5,7 @@ import type { Page, Route } from "@playwright/test";
 import { API_URL } from "../support/addresses";
 import { captureScreenshot } from "../support/captureScreenshot";
 import { openApp, runDevCommand } from "../support/preview";
+import { pressButton } from "../support/pressButton";
 import { signIn } from "../support/signIn";
 import { expect, test } from "../support/test";
 
@@ -14,10 +15,6 @@ const LONG_TITLE =
 async function captureState(page: Page, text: string | RegExp, name: string): Promise<void> {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreenshot(page, `sync-${name}`);
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name }).last().click();
 }
 
 /** Holds the matching requests after the first `skipCount`, until the returned function is called. */
