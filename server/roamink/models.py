@@ -41,11 +41,24 @@ class SignIn(Base):
     expires_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
 
 
+class SupportMessage(Base):
+    """A support message that SMTP has not accepted yet."""
+
+    __tablename__ = "support_messages"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    body: Mapped[str] = mapped_column(Text)
+    next_attempt_at: Mapped[datetime] = mapped_column(
+        DateTime(timezone=True), server_default=func.now()
+    )
+
+
 class SyncRecord(Base):
     """The latest version of a record.
 
-    All entities share this table and keep their fields as JSON text in payload, so a push is one
-    upsert and a pull is one index scan with no serialization.
+    Place, PlaceList and Photo share this table (single-table inheritance) and keep their fields as
+    JSON text in payload, so a push is one upsert and a pull is one index scan in change order.
+    roamink.sync.schemas defines and validates those fields.
     """
 
     __tablename__ = "sync_records"

@@ -2,7 +2,6 @@ import smtplib
 import ssl
 from email import charset
 
-from celery import shared_task
 from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
 
@@ -31,14 +30,6 @@ def init_mail(app: Flask, settings: Settings) -> None:
     charset.add_charset("utf-8", charset.SHORTEST, charset.BASE64, "utf-8")
 
 
-# The delays double from 30 s to 30 min, so the retries span about a day.
-@shared_task(
-    autoretry_for=(OSError,),
-    max_retries=50,
-    retry_backoff=30,
-    retry_backoff_max=1800,
-    retry_jitter=False,
-)
 def send_support_mail(body: str) -> None:
     """Send body to the support address. No header is derived from a request."""
     message = Message(

@@ -1,16 +1,16 @@
+from contextlib import suppress
 from typing import Annotated
 
-from celery.exceptions import Retry
 from flask import Response
 from flask_openapi3 import APIBlueprint
 from kombu.exceptions import OperationalError
 from pydantic import Field
 
-from roamink.errors import ApiError, ErrorCode, declare_errors
+from roamink.errors import declare_errors
 from roamink.rate_limits import limiter
 from roamink.schemas import ApiModel, Text
 from roamink.settings import get_settings
-from roamink.support.mail import send_support_mail
+from roamink.support.outbox import send_due_messages, store_message
 
 EmailAddress = Annotated[str, Field(max_length=254, pattern=r"^[^\s@\x00]+@[^\s@\x00]+$")]
 
@@ -37,9 +37,8 @@ def format_mail_body(request: SupportRequest) -> str:
 )
 def send_support_message(body: SupportRequest) -> Response:
     """Send a message to the support address. Needs no sign-in."""
-    try:
-        send_support_mail.delay(format_mail_body(body))
-    except (OperationalError, Retry) as error:
-        # Redis is down, or there is no Redis and SMTP failed. The app keeps the message.
-        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "Mail delivery is unavailable.") from error
+    store_message(format_mail_body(body))
+    # While Redis is down, the message waits for the task's next scheduled run.
+    with suppress(OperationalError):
+        send_due_messages.delay()
     return Response(status=202)

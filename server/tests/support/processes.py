@@ -107,10 +107,12 @@ def run_server(directory: Path, **settings: Any) -> Iterator[Process]:
 
 
 @contextmanager
-def run_celery_worker(directory: Path, **settings: Any) -> Iterator[Process]:
-    command = [sys.executable, "-m", "celery", "--app=roamink.worker", "worker", "--concurrency=1"]
-    with run_process(command, directory / "worker.log", settings) as worker:
-        yield worker
+def run_celery(directory: Path, subcommand: str, **settings: Any) -> Iterator[Process]:
+    command = [sys.executable, "-m", "celery", "--app=roamink.worker", subcommand]
+    if subcommand == "worker":
+        command.append("--concurrency=1")
+    with run_process(command, directory / f"{subcommand}.log", settings) as process:
+        yield process
 
 
 @contextmanager
