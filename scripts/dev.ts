@@ -26,6 +26,7 @@ function findLanAddress(): string {
 
 async function runDevelopment(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: "boolean" }, host: { type: "string" } } });
+  if (values.host && !values.lan) throw new SetupError("--host requires --lan.");
   const host = values.lan ? (values.host ?? findLanAddress()) : LOOPBACK_HOST;
   const stopSignal = waitForStopSignal();
 
@@ -44,7 +45,12 @@ async function runDevelopment(): Promise<void> {
   const expoArguments = ["start", "dev", "--dev-client", "--port", String(METRO_PORT)];
   const metro = spawn("expo", [...expoArguments, values.lan ? "--lan" : "--localhost"], {
     cwd: path.join(__dirname, ".."),
-    env: { ...process.env, EXPO_PUBLIC_API_URL: backend.apiUrl },
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: backend.apiUrl,
+      // Metro would otherwise advertise an interface of its own choice.
+      REACT_NATIVE_PACKAGER_HOSTNAME: values.lan ? host : undefined,
+    },
     stdio: "inherit",
   });
   try {

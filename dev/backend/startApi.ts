@@ -10,7 +10,8 @@ const POLL_INTERVAL_MS = 100;
 interface ApiOptions {
   url: string;
   settings: Record<string, string>;
-  gunicornArguments: string[];
+  /** Log requests, reload on a source change and leave Ctrl-C to the caller. */
+  isInteractive: boolean;
 }
 
 async function isHealthy(url: string): Promise<boolean> {
@@ -22,15 +23,22 @@ async function isHealthy(url: string): Promise<boolean> {
 export async function startApi({
   url,
   settings,
-  gunicornArguments,
+  isInteractive,
 }: ApiOptions): Promise<() => Promise<void>> {
   const python = findPython();
   const options = { cwd: SERVER_DIRECTORY, env: { ...process.env, ...settings } };
   execFileSync(python, ["-m", "flask", "--app", "roamink.app", "db", "upgrade"], options);
 
-  const bindArguments = ["--bind", new URL(url).host, "--log-level", "warning"];
-  const gunicorn = spawn(python, ["-m", "gunicorn", ...bindArguments, ...gunicornArguments], {
+  const gunicornArguments = [
+    `--bind=${new URL(url).host}`,
+    "--log-level=warning",
+    "--graceful-timeout=1",
+    isInteractive ? "--reload" : "--access-logfile=/dev/null",
+  ];
+  const gunicorn = spawn(python, ["-m", "gunicorn", ...gunicornArguments], {
     ...options,
+    // The terminal sends SIGINT to its whole process group, and gevent prints a traceback on it.
+    detached: isInteractive,
     stdio: ["ignore", "inherit", "inherit"],
   });
   const exit = once(gunicorn, "exit");

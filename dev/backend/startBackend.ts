@@ -86,10 +86,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
         MEDIA_DIRECTORY: mediaDirectory,
         MAIL_PORT: String(mailSink.smtpPort),
       },
-      gunicornArguments: [
-        "--graceful-timeout=1",
-        isPersistent ? "--reload" : "--access-logfile=/dev/null",
-      ],
+      isInteractive: isPersistent,
     });
     cleanups.push(stopApi);
     return { apiUrl, inboxUrl: mailSink.inboxUrl, stop };

@@ -1,4 +1,4 @@
-// SIGHUP is included because gunicorn reloads on it, and would outlive a closed terminal.
+// SIGHUP is included because gunicorn would otherwise outlive a closed terminal.
 const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
 export function waitForStopSignal(): Promise<unknown> {
