@@ -31,14 +31,22 @@ const stepArbitrary = record({
   action: constantFrom(...ACTIONS),
   phoneIndex: nat(PHONE_COUNT - 1),
   targetIndex: nat(2),
-  pauseMs: constantFrom(0, 0, 1_000, 3_000),
+  pauseMs: constantFrom(0, 0, 1, 5, 250, 1_000, 3_000),
 });
-const skewSecondsArbitrary = array(integer({ min: -7_200, max: 7_200 }), {
-  minLength: PHONE_COUNT,
-  maxLength: PHONE_COUNT,
-});
+// Clocks that almost agree make concurrent edits land within milliseconds of each other.
+const skewsArbitrary = constantFrom(5, 500, 7_200_000).chain((maxSkewMs) =>
+  array(integer({ min: -maxSkewMs, max: maxSkewMs }), {
+    minLength: PHONE_COUNT,
+    maxLength: PHONE_COUNT,
+  }),
+);
 
 type Step = { action: (typeof ACTIONS)[number]; targetIndex: number };
+
+interface History {
+  userEdits: (Place | List)[];
+  automaticEdits: Place[];
+}
 
 /** What a user's edit decides. Automatic edits never change it. */
 function describeContent(row: Place | List): string {
@@ -46,31 +54,35 @@ function describeContent(row: Place | List): string {
   return "title" in row ? row.title : row.name;
 }
 
-/** Automatic edits add milliseconds, so edits within one second of each other are a tie. */
-function getEditSecond(row: Place | List): number {
-  return Math.floor(Date.parse(row.updatedAt) / 1_000);
+/** Makes the edit of `step`, if it has one, and adds the written versions to `history`. */
+async function editJournal(phone: Phone, step: Step, label: string, history: History) {
+  const isAutomatic = (row: Place | List): row is Place =>
+    "title" in row && (step.action === "geocodePlace" || step.action === "deleteList");
+  const unsubscribe = phone.journal.subscribe(({ places, lists, hasPendingRecords }) => {
+    for (const row of hasPendingRecords ? [...places, ...lists] : []) {
+      if (isAutomatic(row)) history.automaticEdits.push(row);
+      else history.userEdits.push(row);
+    }
+  });
+  await applyEdit(phone, step, label);
+  unsubscribe();
 }
 
-/** Makes a user's edit or an automatic one, and returns the user's edit. */
-async function editJournal(phone: Phone, { action, targetIndex }: Step, label: string) {
+async function applyEdit(phone: Phone, { action, targetIndex }: Step, label: string) {
   const { places, lists } = phone.journal;
   const placeIds = [...phone.stores.pins.getState().pins.keys()];
   const placeId = placeIds[targetIndex % placeIds.length];
-  const liveLists = lists.findLive().reverse();
-  const list = liveLists[targetIndex];
+  const list = lists.findLive().reverse()[targetIndex];
 
   if (action === "createPlace") {
-    return places.create(buildPlaceFields({ title: label, listIds: list ? [list.id] : [] }));
+    places.create(buildPlaceFields({ title: label, listIds: list ? [list.id] : [] }));
   }
-  if (action === "createPlaceWithPhoto") return createPlaceWithPhoto(phone);
-  if (action === "createList") return lists.create({ name: label, color: "#A8730A" });
-  if (action === "renamePlace" && placeId) return places.update(placeId, { title: label });
-  if (action === "deletePlace" && placeId) return places.remove(placeId);
-  if (action === "renameList" && list) return lists.update(list.id, { name: label });
-  if (action === "deleteList" && list && !list.builtIn) {
-    lists.remove(list.id);
-    return lists.findAll().find(({ id }) => id === list.id);
-  }
+  if (action === "createPlaceWithPhoto") await createPlaceWithPhoto(phone);
+  if (action === "createList") lists.create({ name: label, color: "#A8730A" });
+  if (action === "renamePlace" && placeId) places.update(placeId, { title: label });
+  if (action === "deletePlace" && placeId) places.remove(placeId);
+  if (action === "renameList" && list) lists.update(list.id, { name: label });
+  if (action === "deleteList" && list && !list.builtIn) lists.remove(list.id);
   if (action === "geocodePlace" && placeId) {
     places.updateAutomatically(placeId, { ...PARIS_ADDRESS, address: label });
   }
@@ -99,14 +111,26 @@ function readLiveJournal({ journal, stores }: Phone) {
   return { places, lists: journal.lists.findLive() };
 }
 
-function expectLatestEditsSurvive({ journal }: Phone, edits: (Place | List)[]): void {
-  for (const id of new Set(edits.map((edit) => edit.id))) {
-    const versions = edits.filter((edit) => edit.id === id);
-    const latestSecond = Math.max(...versions.map(getEditSecond));
-    const latestEdits = versions.filter((edit) => getEditSecond(edit) === latestSecond);
+/**
+ * Returns the contents that may survive: that of the user's edit with the greatest `updatedAt`,
+ * and those that tie with it. Each automatic edit adds exactly 1 ms to the edit it builds on.
+ */
+function findWinningContents(id: string, { userEdits, automaticEdits }: History): string[] {
+  const versions = userEdits.filter((edit) => edit.id === id);
+  const latestTime = Math.max(...versions.map(({ updatedAt }) => Date.parse(updatedAt)));
+  const countAutomaticEdits = (version: Place | List) =>
+    automaticEdits.filter((edit) => edit.id === id && edit.title === describeContent(version))
+      .length;
+  return versions
+    .filter((version) => Date.parse(version.updatedAt) + countAutomaticEdits(version) >= latestTime)
+    .map(describeContent);
+}
+
+function expectLatestEditsSurvive({ journal }: Phone, history: History): void {
+  for (const id of new Set(history.userEdits.map((edit) => edit.id))) {
     const row =
       journal.places.findById(id) ?? journal.lists.findAll().find((list) => list.id === id);
-    expect(latestEdits.map(describeContent)).toContain(row && describeContent(row));
+    expect(findWinningContents(id, history)).toContain(row && describeContent(row));
   }
 }
 
@@ -118,13 +142,13 @@ async function expectThumbnailsSurvive(phone: Phone, edits: (Place | List)[]): P
   }
 }
 
-async function createPhones(skewSeconds: number[]): Promise<Phone[]> {
+async function createPhones(skewsMs: number[]): Promise<Phone[]> {
   const server = createFakeSyncServer();
   server.getJournal("ada").pageSize = 3;
   const phones: Phone[] = [];
-  for (const seconds of skewSeconds) {
+  for (const skewMs of skewsMs) {
     const phone = await signIn(await createPhone(server));
-    phone.services.clock.advance(seconds * 1_000);
+    phone.services.clock.advance(skewMs);
     phones.push(phone);
   }
   return phones;
@@ -138,17 +162,16 @@ beforeEach(() => {
 
 it("converges on the latest edit of every record across three faulty phones", async () => {
   const steps = array(stepArbitrary, { minLength: 20, maxLength: 60, size: "max" });
-  const property = asyncProperty(skewSecondsArbitrary, steps, async (skewSeconds, steps) => {
+  const property = asyncProperty(skewsArbitrary, steps, async (skewsMs, steps) => {
     jest.clearAllTimers();
-    const phones = await createPhones(skewSeconds);
+    const phones = await createPhones(skewsMs);
     jest.setSystemTime(Date.UTC(2026, 9, 15));
-    const edits: (Place | List)[] = [];
+    const history: History = { userEdits: [], automaticEdits: [] };
 
     for (const [stepIndex, step] of steps.entries()) {
       const phone = await injectFault(phones[step.phoneIndex]!, step);
       phones[step.phoneIndex] = phone;
-      const edit = await editJournal(phone, step, `Edit ${stepIndex}`);
-      if (edit) edits.push(edit);
+      await editJournal(phone, step, `Edit ${stepIndex}`, history);
       await advanceTime(step.pauseMs);
     }
 
@@ -162,8 +185,8 @@ it("converges on the latest edit of every record across three faulty phones", as
     for (const phone of phones) {
       expect(readLiveJournal(phone)).toEqual(readLiveJournal(phones[0]!));
       expect(countPendingChanges(phone.journal.database)).toBe(0);
-      expectLatestEditsSurvive(phone, edits);
-      await expectThumbnailsSurvive(phone, edits);
+      expectLatestEditsSurvive(phone, history);
+      await expectThumbnailsSurvive(phone, history.userEdits);
     }
   });
   await assert(property, { seed: SEED, numRuns: RUN_COUNT });
