@@ -1,4 +1,4 @@
-import { and, eq, exists, ne, notExists, or, type SQLWrapper } from "drizzle-orm";
+import { and, eq, exists, ne, notExists, or, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Database } from "./Database";
 import { isLivePlace } from "./placeColumns";
@@ -11,11 +11,16 @@ function selectPlaces(database: Database): SQLWrapper {
   return database.select({ id: placesTable.id }).from(placesTable).where(refersToPhoto);
 }
 
-function selectLivePlaces(database: Database): SQLWrapper {
+export function selectLivePlaces(database: Database): SQLWrapper {
   return database
     .select({ id: placesTable.id })
     .from(placesTable)
     .where(and(refersToPhoto, isLivePlace));
+}
+
+export function findPhotoIds(database: Database, condition: SQL | undefined): string[] {
+  const rows = database.select({ id: photosTable.id }).from(photosTable).where(condition).all();
+  return rows.map(({ id }) => id);
 }
 
 export function findPhotosInUse(database: Database): PhotoRef[] {
@@ -37,17 +42,13 @@ export function isPhotoInUse(database: Database, photoId: string): boolean {
 
 /** Spares a pulled record that no place has referred to yet: its place can be on a later page. */
 export function findUnusedPhotoIds(database: Database): string[] {
-  return database
-    .select({ id: photosTable.id })
-    .from(photosTable)
-    .where(
-      and(
-        notExists(selectLivePlaces(database)),
-        or(ne(photosTable.thumbnailState, "pendingDownload"), exists(selectPlaces(database))),
-      ),
-    )
-    .all()
-    .map(({ id }) => id);
+  return findPhotoIds(
+    database,
+    and(
+      notExists(selectLivePlaces(database)),
+      or(ne(photosTable.thumbnailState, "pendingDownload"), exists(selectPlaces(database))),
+    ),
+  );
 }
 
 export function findPhotoPaths(

@@ -1,32 +1,13 @@
-import {
-  and,
-  count,
-  eq,
-  exists,
-  isNotNull,
-  isNull,
-  notExists,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from "drizzle-orm";
+import { and, count, eq, exists, isNotNull, isNull, notExists, sql, type SQL } from "drizzle-orm";
 
 import type { Database } from "./Database";
+import { findPhotoIds, selectLivePlaces } from "./photoQueries";
 import { isLivePlace } from "./placeColumns";
 import type { PhotoRef } from "./records";
 import { photosTable, placesTable, syncRecordsTable } from "./schema";
 
-type TransferState = Exclude<PhotoRef["thumbnailState"], "synced">;
-
-function selectLivePlace(database: Database): SQLWrapper {
-  return database
-    .select({ id: placesTable.id })
-    .from(placesTable)
-    .where(and(eq(placesTable.photoId, photosTable.id), isLivePlace));
-}
-
-/** Matches the photos of live places that are in `state` and whose record the server holds. */
-function isTransferable(database: Database, state: TransferState): SQL | undefined {
+/** Matches the photos in `state` whose record the server holds. */
+function isTransferable(database: Database, state: PhotoRef["thumbnailState"]): SQL | undefined {
   const pendingRecord = database
     .select({ id: syncRecordsTable.recordId })
     .from(syncRecordsTable)
@@ -37,20 +18,17 @@ function isTransferable(database: Database, state: TransferState): SQL | undefin
         syncRecordsTable.pending,
       ),
     );
-  return and(
-    eq(photosTable.thumbnailState, state),
-    exists(selectLivePlace(database)),
-    notExists(pendingRecord),
-  );
+  return and(eq(photosTable.thumbnailState, state), notExists(pendingRecord));
 }
 
-export function findTransferablePhotoIds(database: Database, state: TransferState): string[] {
-  return database
-    .select({ id: photosTable.id })
-    .from(photosTable)
-    .where(isTransferable(database, state))
-    .all()
-    .map(({ id }) => id);
+/** Includes a deleted place's photo, because another phone can still revive the place. */
+export function findUploadablePhotoIds(database: Database): string[] {
+  return findPhotoIds(database, isTransferable(database, "pendingUpload"));
+}
+
+export function findDownloadablePhotoIds(database: Database): string[] {
+  const isInUse = exists(selectLivePlaces(database));
+  return findPhotoIds(database, and(isTransferable(database, "pendingDownload"), isInUse));
 }
 
 export function countPendingUploads(database: Database): number {
@@ -75,14 +53,8 @@ export function findDanglingPhotoIds(database: Database): string[] {
 
 /** Returns the photos that have neither a file on this phone nor a live place. */
 export function findUnreferencedRemotePhotoIds(database: Database): string[] {
-  return database
-    .select({ id: photosTable.id })
-    .from(photosTable)
-    .where(
-      and(eq(photosTable.thumbnailState, "pendingDownload"), notExists(selectLivePlace(database))),
-    )
-    .all()
-    .map(({ id }) => id);
+  const isRemote = eq(photosTable.thumbnailState, "pendingDownload");
+  return findPhotoIds(database, and(isRemote, notExists(selectLivePlaces(database))));
 }
 
 export function requeueAllThumbnails(database: Database): void {

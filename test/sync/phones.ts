@@ -17,6 +17,7 @@ export interface Phone extends TestRuntime {
 }
 
 export const THUMBNAIL_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 1, 2, 3);
+export const MAX_BACKOFF_MS = 5 * 60_000;
 export const TAKEN_AT = "2026-09-14T10:00:00.000Z";
 
 /** Long enough for a write to reach another phone, and shorter than the first backoff. */

@@ -13,6 +13,7 @@ import {
   createPhone,
   createPhonePair,
   createPlaceWithPhoto,
+  MAX_BACKOFF_MS,
   readThumbnail,
   setOnline,
   signIn,
@@ -95,6 +96,17 @@ describe("thumbnail transfers", () => {
     expect(await readThumbnail(second, photoId)).toEqual(THUMBNAIL_BYTES);
   });
 
+  it("retries missing thumbnails together, not in one run each", async () => {
+    const { first, second } = await createPhonePair();
+    failRequests(first, "uploadThumbnail");
+    for (let index = 0; index < 40; index += 1) await createPlaceWithPhoto(first);
+    await advanceTime(2 * MAX_BACKOFF_MS);
+
+    const pullRecords = jest.spyOn(second.services.syncApi, "pullRecords");
+    await advanceTime(MAX_BACKOFF_MS);
+    expect(pullRecords.mock.calls.length).toBeLessThanOrEqual(2);
+  });
+
   it("keeps and reports a thumbnail whose upload is refused", async () => {
     const { first } = await createPhonePair();
     const corruptBytes = Uint8Array.of(1, 2, 3);
@@ -172,6 +184,23 @@ describe("a photo that a pulled edit drops", () => {
     second.journal.places.update(placeId, { deletedAt: null });
     await syncAfterReleaseDelay(first);
     expect(first.journal.photos.findById(photoId)?.libraryAssetId).toBe("asset-1");
+  });
+
+  it("is uploaded before its release, so that an offline Undo finds it", async () => {
+    const { first, second } = await createPhonePair();
+    failRequests(first, "uploadThumbnail");
+    const { id, photoId } = await createPlaceWithPhoto(first);
+    await advanceTime();
+    second.journal.places.remove(id);
+    await advanceTime();
+    await setOnline(second, false);
+    second.journal.places.update(id, { deletedAt: null });
+
+    await syncAfterReleaseDelay(first);
+    clearFaults(first);
+    await syncAfterReleaseDelay(first);
+    await setOnline(second, true);
+    expect(await readThumbnail(second, photoId)).toEqual(THUMBNAIL_BYTES);
   });
 });
 

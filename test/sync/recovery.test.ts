@@ -9,14 +9,13 @@ import {
   createPhone,
   createPhonePair,
   createPlaceWithPhoto,
+  MAX_BACKOFF_MS,
   readThumbnail,
   restartPhone,
   setOnline,
   signIn,
   THUMBNAIL_BYTES,
 } from "./phones";
-
-const MAX_BACKOFF_MS = 5 * 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -125,6 +124,33 @@ describe("a server that lost the journal", () => {
     expect(cloud.findRecord("place", id)).toBeDefined();
   });
 
+  it("receives the records of a first page whose cursor was not saved", async () => {
+    const { server, cloud, first, second } = await createPhonePair();
+    const { id } = first.journal.places.create(buildPlaceFields());
+    await advanceTime();
+    for (const phone of [first, second]) phone.kill();
+    const newPhone = await createPhone(server);
+    newPhone.stores.pins.subscribe(newPhone.kill);
+    await signIn(newPhone);
+
+    cloud.reset();
+    await restartPhone(newPhone);
+    await advanceTime();
+    expect(cloud.findRecord("place", id)).toBeDefined();
+  });
+
+  it("receives every record when it is lost between two pages", async () => {
+    const { cloud, first, second } = await createPhonePair();
+    await setOnline(second, false);
+    createPlaces(first.journal, 5);
+    await advanceTime();
+    cloud.pageSize = 2;
+    interceptReply(second, "pullRecords", () => cloud.reset());
+    await setOnline(second, true);
+    await advanceTime();
+    expect(countPlaces(second)).toBe(5);
+  });
+
   it("receives a deletion that this phone knows only as a tombstone", async () => {
     const { cloud, first, second } = await createPhonePair();
     const { id } = first.journal.places.create(buildPlaceFields());
@@ -170,6 +196,16 @@ describe("retries", () => {
     expect(countPlaces(second)).toBe(0);
     await advanceTime(2_000);
     expect(countPlaces(second)).toBe(1);
+  });
+
+  it("does not let live updates cut Retry-After short", async () => {
+    const { first, second } = await createPhonePair();
+    failRequests(second, "pullRecords", new ApiError("rate_limited", "Slow down", 429, 30_000));
+    for (let index = 0; index < 10; index += 1) {
+      createPlaces(first.journal, 1);
+      await advanceTime();
+    }
+    expect(second.stores.sync.getState().failureCount).toBe(1);
   });
 
   it("does not wait for the backoff after a reconnect", async () => {

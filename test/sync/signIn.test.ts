@@ -167,6 +167,14 @@ describe("deleting the cloud copy", () => {
     expect(countPlaces(second)).toBe(2);
   });
 
+  it("stays signed out when the app enters the foreground during the request", async () => {
+    const phone = await signIn(await createPhone());
+    interceptReply(phone, "deleteJournal", phone.services.lifecycle.enterForeground);
+    await phone.sync.deleteCloudCopy();
+    await advanceTime();
+    expect(getSession(phone)).toBe("signedOut");
+  });
+
   it("uploads the journal again at the next sign-in", async () => {
     const { server, first } = await createPhonePair();
     const { photoId } = await createPlaceWithPhoto(first);

@@ -12,7 +12,6 @@ import {
   writeInstall,
 } from "./installStorage";
 import { startSyncEngine, type SyncEngine } from "./startSyncEngine";
-import { resetSyncQueue } from "./syncRecords";
 import type { SignOutReason, SyncSession, SyncStatus } from "./SyncStatus";
 
 /** The query parameters of the /sign-in link. */
@@ -98,9 +97,8 @@ export function createSyncController(runtime: Runtime): SyncController {
   }
 
   async function adoptJournal(journalId: string): Promise<void> {
-    await resetSyncQueue(runtime);
     await stores.settings.update({ lastSyncAt: null });
-    await stores.sync.update({ journalId });
+    await stores.sync.update({ journalId, changeTag: null });
   }
 
   async function openSignInPage(): Promise<void> {
@@ -158,7 +156,8 @@ export function createSyncController(runtime: Runtime): SyncController {
     });
     setSession("signedOut");
     // The cursor stays: its 410 at the next sign-in requeues the whole journal.
-    void enqueue(() => removeInstall(services));
+    // If the removal fails, the token's next request gets 401, which repeats it.
+    await removeInstall(services).catch(() => undefined);
   }
 
   return {

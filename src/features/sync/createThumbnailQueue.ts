@@ -1,4 +1,4 @@
-import { findTransferablePhotoIds } from "@/db/thumbnailQueue";
+import { findDownloadablePhotoIds, findUploadablePhotoIds } from "@/db/thumbnailQueue";
 import { computeBackoffDelay } from "@/lib/computeBackoffDelay";
 
 import type { SyncContext } from "./SyncContext";
@@ -9,7 +9,10 @@ const CONCURRENT_TRANSFER_COUNT = 4;
 export interface ThumbnailQueue {
   /** Uploads, then downloads, every thumbnail that is due, until `shouldPause` returns true. */
   drain(shouldPause: () => boolean): Promise<void>;
-  /** Returns the time at which the first deferred thumbnail is due, or null. */
+  /**
+   * Returns the time at which all deferred thumbnails with the fewest failures are due, or null.
+   * The earliest single time would start one run for each thumbnail.
+   */
   getNextRetryTime(): number | null;
   resetBackoff(): void;
 }
@@ -22,8 +25,8 @@ export function createThumbnailQueue(context: SyncContext): ThumbnailQueue {
 
   function findDueIds(): string[] {
     const queuedIds = new Set([
-      ...findTransferablePhotoIds(journal.database, "pendingUpload"),
-      ...findTransferablePhotoIds(journal.database, "pendingDownload"),
+      ...findUploadablePhotoIds(journal.database),
+      ...findDownloadablePhotoIds(journal.database),
     ]);
     for (const id of retries.keys()) if (!queuedIds.has(id)) retries.delete(id);
     const now = services.clock.now();
@@ -56,11 +59,11 @@ export function createThumbnailQueue(context: SyncContext): ThumbnailQueue {
       completedCount = 0;
     },
     getNextRetryTime() {
-      if (retries.size === 0) return null;
-      return [...retries.values()].reduce(
-        (time, retry) => Math.min(time, retry.retryTime),
-        Infinity,
+      const [nextRetry] = [...retries.values()].sort(
+        (first, second) =>
+          first.failureCount - second.failureCount || second.retryTime - first.retryTime,
       );
+      return nextRetry?.retryTime ?? null;
     },
     resetBackoff: () => retries.clear(),
   };

@@ -1,5 +1,7 @@
 import type { JournalRecord } from "@/api/syncSchemas";
 import type { Journal } from "@/db/createJournal";
+import { requeueAllRecords } from "@/db/syncQueue";
+import { requeueAllThumbnails } from "@/db/thumbnailQueue";
 
 import { isPhotoRecord, mergeRecords } from "./mergeRecords";
 import type { SyncContext } from "./SyncContext";
@@ -17,6 +19,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     const since = stores.sync.getState().changeTag;
     const page = await services.syncApi.pullRecords(context.token, since);
     await context.yieldControl();
+    if (since === null) requeueJournal(journal);
 
     for (let start = 0; start < page.records.length; start += RECORDS_PER_TRANSACTION) {
       const records = page.records.slice(start, start + RECORDS_PER_TRANSACTION);
@@ -31,6 +34,14 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     if (page.changeTag !== since) await stores.sync.update({ changeTag: page.changeTag });
     hasMore = page.hasMore;
   }
+}
+
+/** Without a cursor nothing is known to be on the server, whatever an earlier pull marked. */
+function requeueJournal(journal: Journal): void {
+  journal.transact(() => {
+    requeueAllRecords(journal.database);
+    requeueAllThumbnails(journal.database);
+  });
 }
 
 /**

@@ -19,7 +19,8 @@ export function reconcilePhotos({ runtime, photoDropTimes }: SyncContext): void 
   if (unreferencedIds.length > 0) journal.photos.remove(unreferencedIds);
 
   for (const [photoId, dropTime] of photoDropTimes) {
-    if (services.clock.now() - dropTime < RELEASE_DELAY_MS) continue;
+    const isOnlyCopy = journal.photos.findById(photoId)?.thumbnailState === "pendingUpload";
+    if (isOnlyCopy || services.clock.now() - dropTime < RELEASE_DELAY_MS) continue;
     releasePhoto(runtime, photoId);
     photoDropTimes.delete(photoId);
   }

@@ -40,6 +40,7 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
   let isRunQueued = false;
   let shouldRetryRejections = false;
   let isStopped = false;
+  let retryAfterTime = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
   let closeSocket: Unsubscribe | undefined;
@@ -77,6 +78,7 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
   async function runOnce(): Promise<void> {
     await context.yieldControl();
     isRunQueued = false;
+    retryAfterTime = 0;
     clearTimeout(retryTimer);
     if (shouldRetryRejections) {
       shouldRetryRejections = false;
@@ -88,8 +90,9 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     await thumbnails.drain(() => isRunQueued);
 
     reportStatus({ failure: null });
-    if (stores.sync.getState().failureCount > 0)
+    if (stores.sync.getState().failureCount > 0) {
       saveBackoff({ failureCount: 0, nextRetryAt: null });
+    }
     scheduleRetry(thumbnails.getNextRetryTime());
   }
 
@@ -102,8 +105,9 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     }
     const apiError = error instanceof ApiError ? error : null;
     const failureCount = stores.sync.getState().failureCount + 1;
-    const delay = Math.max(computeBackoffDelay(failureCount), apiError?.retryAfterMs ?? 0);
-    const nextRetryAt = services.clock.now() + delay;
+    const now = services.clock.now();
+    retryAfterTime = apiError?.retryAfterMs ? now + apiError.retryAfterMs : 0;
+    const nextRetryAt = Math.max(now + computeBackoffDelay(failureCount), retryAfterTime);
     reportStatus({ failure: apiError ? "unreachable" : "storage" });
     saveBackoff({ failureCount, nextRetryAt });
     scheduleRetry(nextRetryAt);
@@ -133,9 +137,16 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     return requestRun();
   }
 
+  function handleLiveUpdate(): void {
+    // During a Retry-After delay, the scheduled retry pulls the change.
+    if (services.clock.now() >= retryAfterTime) void requestRun();
+  }
+
   function updateSocket(isOnline: boolean): void {
     closeSocket?.();
-    closeSocket = isOnline ? services.syncApi.subscribeToChanges(token, requestRun) : undefined;
+    closeSocket = isOnline
+      ? services.syncApi.subscribeToChanges(token, handleLiveUpdate)
+      : undefined;
   }
 
   const subscriptions = [

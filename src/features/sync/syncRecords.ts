@@ -1,15 +1,12 @@
 import { hasErrorCode } from "@/api/ApiError";
-import { requeueAllRecords } from "@/db/syncQueue";
-import { requeueAllThumbnails } from "@/db/thumbnailQueue";
 import { toTimestamp } from "@/db/timestamps";
-import type { Runtime } from "@/state/createRuntime";
 
 import { pullChanges } from "./pullChanges";
 import { pushChanges } from "./pushChanges";
 import { reconcilePhotos } from "./reconcilePhotos";
 import type { SyncContext } from "./SyncContext";
 
-/** Brings places, lists and photo records into step with the server. It can be cut off anywhere. */
+/** Pushes and pulls places, lists and photo records. An interruption at any point is safe. */
 export async function syncRecords(context: SyncContext): Promise<void> {
   const { services, stores } = context.runtime;
   try {
@@ -17,20 +14,11 @@ export async function syncRecords(context: SyncContext): Promise<void> {
   } catch (error) {
     if (!hasErrorCode(error, "change_tag_expired")) throw error;
     await context.yieldControl();
-    await resetSyncQueue(context.runtime);
+    await stores.sync.update({ changeTag: null });
     await exchangeRecords(context);
   }
   reconcilePhotos(context);
   await stores.settings.update({ lastSyncAt: toTimestamp(services.clock.now()) });
-}
-
-/** Forgets what the server is known to hold. The cursor goes last, so a crash repeats the reset. */
-export async function resetSyncQueue({ journal, stores }: Runtime): Promise<void> {
-  journal.transact(() => {
-    requeueAllRecords(journal.database);
-    requeueAllThumbnails(journal.database);
-  });
-  await stores.sync.update({ changeTag: null });
 }
 
 async function exchangeRecords(context: SyncContext): Promise<void> {
