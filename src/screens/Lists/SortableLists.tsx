@@ -63,6 +63,8 @@ export function SortableLists(): ReactElement {
         customHandle
         overDrag="vertical"
         dragActivationDelay={0}
+        // Activation takes a frame, in which a quick drag would exceed the default of 5 pt and fail.
+        dragActivationFailOffset={Infinity}
         activationAnimationDuration={DURATIONS_MS.fast}
         dropAnimationDuration={DURATIONS_MS.medium}
         activeItemScale={1.02}
