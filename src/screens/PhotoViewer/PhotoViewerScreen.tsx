@@ -3,7 +3,7 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, ResumableZoom } from "react-native-zoom-toolkit";
@@ -16,6 +16,11 @@ import { SPACING } from "@/theme/tokens";
 
 const MAX_SCALE = 5;
 
+// expo-image decodes to its view's size, so the view is laid out large and scaled down. Turning off
+// `allowDownscaling` instead crashes Android above 25 megapixels, and iOS ignores it for `ph://`.
+const DECODED_SIDE_PIXELS = 4096;
+const IMAGE_SIDE = Math.round(DECODED_SIDE_PIXELS / PixelRatio.get());
+
 export function PhotoViewerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const place = usePlace(id);
@@ -26,22 +31,26 @@ export function PhotoViewerScreen(): ReactElement {
 
   if (!place || !uri) return <Redirect href={`/place/${id}`} />;
 
+  const fittedSize = fitContainer(aspectRatio, windowSize);
+  const scale = Math.max(fittedSize.width, fittedSize.height) / IMAGE_SIDE;
+
   return (
     <GestureHandlerRootView style={styles.screen}>
       <StatusBar style="light" />
       <ResumableZoom maxScale={MAX_SCALE} extendGestures>
-        <Image
-          accessible
-          accessibilityLabel={translate("placeDetail.photoOf", { title: place.title })}
-          source={uri}
-          placeholder={thumbnailUri}
-          contentFit="contain"
-          placeholderContentFit="contain"
-          allowDownscaling={false}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          onError={handleError}
-          style={fitContainer(aspectRatio, windowSize)}
-        />
+        <View style={[styles.frame, fittedSize]}>
+          <Image
+            accessible
+            accessibilityLabel={translate("placeDetail.photoOf", { title: place.title })}
+            source={uri}
+            placeholder={thumbnailUri}
+            contentFit="contain"
+            placeholderContentFit="contain"
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            onError={handleError}
+            style={[styles.image, { transform: [{ scale }] }]}
+          />
+        </View>
       </ResumableZoom>
       <IconButton
         icon={X}
@@ -56,5 +65,7 @@ export function PhotoViewerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: "black" },
+  frame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  image: { width: IMAGE_SIDE, height: IMAGE_SIDE },
   closeButton: { position: "absolute", left: SPACING.lg },
 });
