@@ -47,11 +47,11 @@ export function readLivePlaces({ journal, stores }: TestRuntime) {
 }
 
 /** Kills the app and launches it again on the same phone. */
-export async function relaunchApp({ services }: TestRuntime) {
+export async function relaunchApp({ services }: TestRuntime, initialUrl?: string) {
   // The new runtime loads first, because a killed app runs no clean-up that could store anything.
   const runtime = await createTestRuntime(services);
   screen.unmount();
-  return renderApp({ runtime });
+  return renderApp({ runtime, initialUrl });
 }
 
 export function failNextWrite({ journal }: TestRuntime) {

@@ -89,6 +89,16 @@ describe("a new place", () => {
       ]);
     });
 
+    it("reopens only once the screen that a link opened is closed", async () => {
+      await fillField("Title", "Ramen");
+
+      await relaunchApp(runtime, "/about");
+      expect(screen).toHavePathname("/about");
+      await pressButton("Back");
+
+      expect(getTitleField()).toHaveDisplayValue("Ramen");
+    });
+
     it("keeps its photo", async () => {
       await pressButton("Add photo");
 
