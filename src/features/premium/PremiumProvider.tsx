@@ -8,6 +8,11 @@ import { getRemainingAllowance } from "./freeLimits";
 import { refreshPremiumStatus } from "./premiumStatus";
 import { PremiumGateContext, type PaywallReason, type PremiumGate } from "./usePremiumGate";
 
+// The Paywall unmounts before it has slid away, and iOS presents no share sheet or file picker
+// during that transition.
+const DOCUMENT_REASONS: readonly PaywallReason[] = ["export", "backup"];
+const PAYWALL_DISMISSAL_MS = 600;
+
 export function PremiumProvider({ children }: PropsWithChildren): ReactElement {
   const runtime = useRuntime();
   const gate = useMemo(() => createPremiumGate(runtime.stores), [runtime]);
@@ -31,7 +36,11 @@ function createPremiumGate(stores: Stores): PremiumGate {
       resumeBlockedAction = resolve;
       router.push({ pathname: "/paywall", params: { reason } });
     });
-    return stores.settings.getState().premiumActive;
+    const { premiumActive } = stores.settings.getState();
+    if (premiumActive && DOCUMENT_REASONS.includes(reason)) {
+      await new Promise((resolve) => setTimeout(resolve, PAYWALL_DISMISSAL_MS));
+    }
+    return premiumActive;
   }
 
   return {
