@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
@@ -7,7 +8,17 @@ import { useSetting } from "@/state/useSetting";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 import { THEMES } from "@/theme/themes";
 
-/** Applies the Appearance setting to the theme, the status bar and the window behind the screens. */
+// A navigator's own background shows at the corners of a screen during a transition.
+const NAVIGATION_THEMES = {
+  light: withBackground(DefaultTheme, THEMES.light.colors.background),
+  dark: withBackground(DarkTheme, THEMES.dark.colors.background),
+};
+
+function withBackground(theme: typeof DefaultTheme, background: string): typeof DefaultTheme {
+  return { ...theme, colors: { ...theme.colors, background } };
+}
+
+/** Applies the Appearance setting to the theme, the status bar, the navigators and the window. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
   const appearance = useSetting("appearance");
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
@@ -25,7 +36,9 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   return (
     <ThemeProvider colorScheme={colorScheme}>
       <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
-      {children}
+      <NavigationThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+        {children}
+      </NavigationThemeProvider>
     </ThemeProvider>
   );
 }

@@ -5,6 +5,8 @@ import { ErrorState } from "@/components/ErrorState";
 import { translate } from "@/locales/translate";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 
+import { useHideSplashScreen } from "./useHideSplashScreen";
+
 interface FailureScreenProps {
   kind: "startupFailure" | "crash";
   onRetry(): void;
@@ -12,6 +14,7 @@ interface FailureScreenProps {
 
 /** Depends on no provider, because any of them may be what failed. */
 export function FailureScreen({ kind, onRetry }: FailureScreenProps): ReactElement {
+  useHideSplashScreen();
   return (
     <ThemeProvider colorScheme={useColorScheme() === "dark" ? "dark" : "light"}>
       <ErrorState

@@ -12,8 +12,10 @@ import { SyncProvider } from "@/features/sync/SyncProvider";
 import { MigrationGate } from "../Migration/MigrationGate";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { RootStack } from "./RootStack";
+import { useHideSplashScreen } from "./useHideSplashScreen";
 
 export function RootLayout(): ReactElement {
+  useHideSplashScreen();
   useTemporaryFileCleanUp();
   return (
     <GestureHandlerRootView>

@@ -1,8 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useTheme } from "@/theme/useTheme";
-
 // The Sheet component draws its own backdrop over the screen below.
 const SHEET: NativeStackNavigationOptions = {
   presentation: "transparentModal",
@@ -15,13 +13,11 @@ const FULL_SCREEN: NativeStackNavigationOptions = {
 };
 
 export function RootStack(): ReactElement {
-  const { colors } = useTheme();
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    >
+    <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="place/new" options={SHEET} />
+      {/* This sheet dims nothing, so the whole screen can slide away. */}
+      <Stack.Screen name="place/new" options={{ ...SHEET, animation: "slide_from_bottom" }} />
       <Stack.Screen name="place/[id]/edit" options={SHEET} />
       <Stack.Screen name="place/[id]/street-view" options={SHEET} />
       <Stack.Screen name="list-editor" options={SHEET} />

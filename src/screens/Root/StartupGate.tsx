@@ -1,5 +1,4 @@
 import { loadAsync as loadFonts } from "expo-font";
-import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import type { Services } from "@/services/Services";
@@ -9,7 +8,7 @@ import { FONT_SOURCES } from "@/theme/fonts";
 
 import { FailureScreen } from "./FailureScreen";
 
-/** Keeps the splash screen up until the journal is open, and offers Retry when it fails to open. */
+/** Renders nothing, behind the splash screen, until the journal is open, and offers Retry on failure. */
 export function StartupGate({
   services,
   children,
@@ -21,8 +20,7 @@ export function StartupGate({
   useEffect(() => {
     Promise.all([createRuntime(services), loadFonts(FONT_SOURCES)])
       .then(([startedRuntime]) => setRuntime(startedRuntime))
-      .catch(() => setHasFailed(true))
-      .finally(SplashScreen.hide);
+      .catch(() => setHasFailed(true));
   }, [services, attemptCount]);
 
   if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
