@@ -28,6 +28,7 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
       style={[styles.fill, { backgroundColor: colors.scrim }]}
     >
       <Pressable
+        accessible={false}
         aria-hidden
         tabIndex={-1}
         testID="overlay-backdrop"

@@ -50,15 +50,17 @@ export function Sheet({ topOffset, isBackdropDimmed = true, ...props }: SheetPro
   const maxHeight = windowHeight - Math.max(topOffset ?? 0, insets.top + SPACING.sm);
   const Layout = topOffset === undefined ? FittedSheet : FixedSheet;
 
-  // A native modal on Android is outside the app's root view, so gestures need their own.
   return (
     <GestureHandlerRootView
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       role="dialog"
       aria-label={props.title}
       onAccessibilityEscape={props.onRequestClose}
       style={styles.fill}
     >
       <Pressable
+        accessible={false}
         aria-hidden
         tabIndex={-1}
         testID="sheet-backdrop"

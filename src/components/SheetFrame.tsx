@@ -72,7 +72,6 @@ export function SheetFrame({
         enableOverDrag={false}
         overDragResistanceFactor={0}
         enableContentPanningGesture={isContentPanningEnabled}
-        enableBlurKeyboardOnGesture
         onClose={closeOrReopen}
         handleComponent={SheetHandle}
         backgroundComponent={null}

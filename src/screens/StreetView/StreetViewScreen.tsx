@@ -9,6 +9,7 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { useSnackbar } from "@/components/useSnackbar";
 import type { Place } from "@/db/records";
 import { PlaceNotFound } from "@/features/places/PlaceNotFound";
@@ -41,6 +42,8 @@ function StreetViewSheet({ place }: { place: Place }): ReactElement {
   const lookup = usePanorama(place);
   const [heading, setHeading] = useState(0);
   const direction = DIRECTIONS[heading / TURN_DEGREES] ?? "north";
+  const directionLabel = translate(`placeDetail.streetView.facing.${direction}`);
+  useAnnouncement(directionLabel);
 
   function turnView(degrees: number): void {
     setHeading((heading + degrees + 360) % 360);
@@ -75,8 +78,8 @@ function StreetViewSheet({ place }: { place: Place }): ReactElement {
           isDisabled={!lookup.panorama}
           onPress={() => turnView(-TURN_DEGREES)}
         />
-        <Text aria-live="polite" color="textSecondary" align="center" style={styles.direction}>
-          {translate(`placeDetail.streetView.facing.${direction}`)}
+        <Text color="textSecondary" align="center" style={styles.direction}>
+          {directionLabel}
         </Text>
         <IconButton
           icon={RotateCw}
