@@ -79,12 +79,20 @@ module.exports = defineConfig([
           ],
         },
       ],
+      "no-restricted-globals": [
+        "error",
+        ...["Buffer", "crypto", "document", "localStorage"].map((name) => ({
+          name,
+          message: "This global does not exist on a phone.",
+        })),
+      ],
       "no-restricted-properties": [
         "error",
         ...["DisplayNames", "RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter"].map(
           (property) => ({ object: "Intl", property, message: "Hermes does not implement it." }),
         ),
         { property: "toSorted", message: "Hermes does not implement it; sort a copy." },
+        { property: "throwIfAborted", message: "React Native's AbortSignal lacks it." },
       ],
     },
   },
