@@ -13,8 +13,11 @@ type PinRow = [
   listIdsJson: string,
 ];
 
-/** Reads the map's projection of every live place. It runs at launch, so it skips Drizzle's row mapping. */
-export function readPins(database: Database): Pin[] {
+/**
+ * Yields the pin of every live place. It runs at launch, so it skips Drizzle's row mapping and
+ * builds no intermediate array.
+ */
+export function* readPins(database: Database): Generator<Pin> {
   const { id, latitude, longitude, countryCode, listIds } = placesTable;
   const rows = database.values<PinRow>(
     sql`select ${id}, ${latitude}, ${longitude}, ${countryCode}, ${listIds} from ${placesTable} where ${isLivePlace}`,
@@ -23,16 +26,21 @@ export function readPins(database: Database): Pin[] {
   // A journal has few distinct combinations of lists, so pins share the parsed arrays.
   const parsedListIds = new Map<string, string[]>();
   function parseListIds(json: string): string[] {
-    const parsed = parsedListIds.get(json) ?? (JSON.parse(json) as string[]);
-    parsedListIds.set(json, parsed);
+    let parsed = parsedListIds.get(json);
+    if (parsed === undefined) {
+      parsed = JSON.parse(json) as string[];
+      parsedListIds.set(json, parsed);
+    }
     return parsed;
   }
 
-  return rows.map((row) => ({
-    id: row[0],
-    latitude: row[1],
-    longitude: row[2],
-    countryCode: row[3],
-    listIds: parseListIds(row[4]),
-  }));
+  for (const row of rows) {
+    yield {
+      id: row[0],
+      latitude: row[1],
+      longitude: row[2],
+      countryCode: row[3],
+      listIds: parseListIds(row[4]),
+    };
+  }
 }

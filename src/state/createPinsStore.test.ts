@@ -18,13 +18,13 @@ it("keeps its state when a title or the notes change", async () => {
   expect(stores.pins.getState()).toBe(state);
 });
 
-it("replaces its state when a place moves", async () => {
-  const { journal, stores, id } = await createStoreWithPlace();
-  const state = stores.pins.getState();
+it("changes the identity of its pins when a place moves", async () => {
+  const { journal, id, getPins } = await createStoreWithPlace();
+  const pins = getPins();
 
   journal.places.update(id, TOKYO);
 
-  expect(stores.pins.getState()).not.toBe(state);
+  expect(getPins()).not.toBe(pins);
 });
 
 it.each([TOKYO, { countryCode: "BE" }, { listIds: [BUILT_IN_LIST_IDS.nature] }])(
@@ -52,5 +52,5 @@ it("reads the same pins after a restart", async () => {
 
   const restarted = await createTestRuntime(services);
 
-  expect(restarted.stores.pins.getState().pins).toEqual(getPins());
+  expect([...restarted.stores.pins.getState().pins.values()]).toEqual([...getPins().values()]);
 });

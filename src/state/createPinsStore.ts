@@ -9,12 +9,14 @@ import { projectLatitude, projectLongitude, type WorldPoint } from "@/lib/mercat
 /** A pin with its Web Mercator position, which is too costly to compute on every pan. */
 export type ProjectedPin = Pin & WorldPoint;
 
+export type PinLookup = Pick<
+  ReadonlyMap<string, ProjectedPin>,
+  "get" | "has" | "keys" | "size" | "values"
+>;
+
 export interface PinsState {
-  /**
-   * Every live place by id. It is updated in place, so that a write costs the same in a journal of
-   * any size: watch the state object, which is replaced when a pin's field changes.
-   */
-  pins: ReadonlyMap<string, ProjectedPin>;
+  /** Every live place by id. Its identity changes whenever a pin is added, changed or removed. */
+  pins: PinLookup;
 }
 
 export function projectPin({ id, latitude, longitude, countryCode, listIds }: Pin): ProjectedPin {
@@ -22,15 +24,31 @@ export function projectPin({ id, latitude, longitude, countryCode, listIds }: Pi
   return { id, latitude, longitude, countryCode, listIds, x, y: projectLatitude(latitude) };
 }
 
-export function projectPins(pins: readonly Pin[]): Map<string, ProjectedPin> {
+export function projectPins(pins: Iterable<Pin>): Map<string, ProjectedPin> {
   const projectedPins = new Map<string, ProjectedPin>();
   for (const pin of pins) projectedPins.set(pin.id, projectPin(pin));
   return projectedPins;
 }
 
+/**
+ * Returns a new read-only view of `pins`, so that selectors and memos detect a change. Copying the
+ * map instead would make a restore or a first sync quadratic in the number of places.
+ */
+function createLookup(pins: ReadonlyMap<string, ProjectedPin>): PinLookup {
+  return {
+    get: (id) => pins.get(id),
+    has: (id) => pins.has(id),
+    keys: () => pins.keys(),
+    values: () => pins.values(),
+    get size() {
+      return pins.size;
+    },
+  };
+}
+
 export function createPinsStore(journal: Journal): StoreApi<PinsState> {
   const pins = projectPins(readPins(journal.database));
-  const store = createStore<PinsState>(() => ({ pins }));
+  const store = createStore<PinsState>(() => ({ pins: createLookup(pins) }));
 
   journal.subscribe(({ places }) => {
     let hasChanged = false;
@@ -40,7 +58,7 @@ export function createPinsStore(journal: Journal): StoreApi<PinsState> {
       else pins.set(place.id, projectPin(place));
       hasChanged = true;
     }
-    if (hasChanged) store.setState({ pins });
+    if (hasChanged) store.setState({ pins: createLookup(pins) });
   });
 
   return store;

@@ -8,6 +8,6 @@ import { filterPins } from "./filterPins";
 
 /** Returns the pins in the list `listId`, or all of them when it is null. */
 export function usePins(listId: string | null): readonly ProjectedPin[] {
-  const state = useStore(useRuntime().stores.pins);
-  return useMemo(() => filterPins(state.pins, listId), [state, listId]);
+  const pins = useStore(useRuntime().stores.pins, (state) => state.pins);
+  return useMemo(() => filterPins(pins, listId), [pins, listId]);
 }

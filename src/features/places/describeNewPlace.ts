@@ -1,15 +1,13 @@
-import type { Pin, Place } from "@/db/records";
+import type { Place } from "@/db/records";
 import { getCountryName } from "@/lib/countries";
 import { translate } from "@/locales/translate";
+import type { PinLookup } from "@/state/createPinsStore";
 
 const NAME_WITH_ARTICLE =
   /^(United|Isle|Netherlands|Philippines|Bahamas|Maldives|Gambia|Seychelles|Comoros)|Islands|Republic|Territor/;
 
 /** Returns the announcement of a saved `place`. `pins` holds the whole journal. */
-export function describeNewPlace(
-  place: Place,
-  pins: ReadonlyMap<string, Pin>,
-): { title: string; detail: string } {
+export function describeNewPlace(place: Place, pins: PinLookup): { title: string; detail: string } {
   const otherCountryCodes = new Set<string>();
   for (const { id, countryCode } of pins.values()) {
     if (countryCode !== null && id !== place.id) otherCountryCodes.add(countryCode);
