@@ -7,7 +7,7 @@ export interface WorldPoint {
 }
 
 const TILE_SIZE = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function projectLongitude(longitude: number): number {
   return longitude / 360 + 0.5;

@@ -15,13 +15,15 @@ import Animated, { FadeIn, useDerivedValue } from "react-native-reanimated";
 
 import type { Pin } from "@/db/records";
 import type { Coordinate } from "@/lib/coordinates";
+import { RADIANS_PER_DEGREE } from "@/lib/mercator";
 import { translate } from "@/locales/translate";
 import { DURATIONS_MS } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { TEXTURE_HEIGHT, TEXTURE_WIDTH } from "./drawGlobeTexture";
 import { GLOBE_SHADER } from "./globeShader";
-import { findCoordinateAt, RADIANS_PER_DEGREE, SPHERE_SCALE } from "./sphere";
+import { selectGlobePins } from "./selectGlobePins";
+import { findCoordinateAt, findPinAt, SPHERE_SCALE } from "./sphere";
 import { useGlobeTexture } from "./useGlobeTexture";
 import { useRotation } from "./useRotation";
 
@@ -65,7 +67,10 @@ export function Globe({ pins, size, initialCenter, isActive, onPress }: GlobePro
   });
 
   function pressPoint(point: Point): void {
-    const coordinate = findCoordinateAt(point, size, rotation.get().center);
+    const { center } = rotation.get();
+    const coordinate =
+      findPinAt(selectGlobePins(pins), point, size, center) ??
+      findCoordinateAt(point, size, center);
     if (coordinate) onPress(coordinate);
   }
 

@@ -12,10 +12,10 @@ import {
 
 import type { CountryPolygon } from "@/features/map/countryShapes";
 import type { Coordinate } from "@/lib/coordinates";
+import { RADIANS_PER_DEGREE } from "@/lib/mercator";
 import { withOpacity } from "@/theme/palette";
 
 import { GLOBE_COLORS } from "./globeColors";
-import { RADIANS_PER_DEGREE } from "./sphere";
 
 export interface GlobeContent {
   countryPaths: ReadonlyMap<string, SkPath>;

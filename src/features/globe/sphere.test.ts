@@ -1,4 +1,4 @@
-import { findCoordinateAt, SPHERE_SCALE } from "./sphere";
+import { findCoordinateAt, findPinAt, SPHERE_SCALE } from "./sphere";
 
 const SIZE = 400;
 const RADIUS = (SIZE * SPHERE_SCALE) / 2;
@@ -20,4 +20,33 @@ it.each([
 
 it("finds no coordinate beside the sphere", () => {
   expect(findCoordinateAt({ x: 10, y: 10 }, SIZE, { latitude: 0, longitude: 0 })).toBeUndefined();
+});
+
+describe("findPinAt", () => {
+  const ORIGIN = { latitude: 0, longitude: 0 };
+  const MIDDLE = { x: SIZE / 2, y: SIZE / 2 };
+
+  it("finds a pin on the limb from a tap just beside the sphere", () => {
+    const pin = { latitude: 0, longitude: 85 };
+    const point = { x: SIZE / 2 + RADIUS + 8, y: SIZE / 2 };
+
+    expect(findPinAt([pin], point, SIZE, ORIGIN)).toBe(pin);
+  });
+
+  it("finds the nearest pin on a tilted globe", () => {
+    const center = { latitude: 40, longitude: 170 };
+    const point = { x: 300, y: 110 };
+    const pin = findCoordinateAt(point, SIZE, center);
+    const neighbour = { ...pin, latitude: pin.latitude + 1 };
+
+    expect(findPinAt([neighbour, pin], point, SIZE, center)).toBe(pin);
+  });
+
+  it("ignores a pin on the far side", () => {
+    expect(findPinAt([{ latitude: 0, longitude: 180 }], MIDDLE, SIZE, ORIGIN)).toBeUndefined();
+  });
+
+  it("ignores a pin far from the tap", () => {
+    expect(findPinAt([{ latitude: 0, longitude: 20 }], MIDDLE, SIZE, ORIGIN)).toBeUndefined();
+  });
 });

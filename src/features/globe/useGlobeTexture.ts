@@ -12,7 +12,7 @@ import { NO_LIST_COLOR } from "@/theme/palette";
 import { buildCountryPath, drawGlobeTexture } from "./drawGlobeTexture";
 import { selectGlobePins } from "./selectGlobePins";
 
-/** Joins a burst of changes, such as an import, into one drawing. */
+/** Debounces a burst of changes, such as an import. */
 const REDRAW_DELAY_MS = 50;
 
 /** Returns the globe's surface once it is drawn. It is not redrawn while `isActive` is false. */

@@ -8,10 +8,10 @@ import {
 } from "react-native-reanimated";
 
 import type { Coordinate } from "@/lib/coordinates";
+import { RADIANS_PER_DEGREE } from "@/lib/mercator";
 import { useIsMotionReduced } from "@/lib/useIsMotionReduced";
 
 import { advanceRotation, AT_REST, offsetCenter, type Rotation } from "./rotation";
-import { RADIANS_PER_DEGREE } from "./sphere";
 
 interface RotationOptions {
   initialCenter: Coordinate;

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type ReactElement, useCallback, useState } from "react";
+import { lazy, type ReactElement, Suspense, useCallback, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
@@ -7,7 +7,6 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { Text } from "@/components/Text";
 import { readJournalStats } from "@/db/readJournalStats";
 import type { Pin } from "@/db/records";
-import { Globe } from "@/features/globe/Globe";
 import { SKY_COLORS } from "@/features/globe/globeColors";
 import { useLayoutSize } from "@/features/map/useLayoutSize";
 import type { Coordinate } from "@/lib/coordinates";
@@ -25,6 +24,9 @@ interface GlobeViewProps {
   listId: string | null;
 }
 
+// Metro evaluates every static import at launch, and the first markers do not need Skia.
+const Globe = lazy(async () => ({ default: (await import("@/features/globe/Globe")).Globe }));
+
 const COUNTRY_ZOOM = 5;
 const FLOATING_BUTTON_CLEARANCE = 72;
 const ESTIMATED_CAPTION_SIZE = { width: 0, height: 62 };
@@ -39,6 +41,7 @@ export function GlobeView({ pins, listId }: GlobeViewProps): ReactElement {
   const [size, updateSize] = useLayoutSize(useWindowDimensions());
   const [captionSize, updateCaptionSize] = useLayoutSize(ESTIMATED_CAPTION_SIZE);
   const freeHeight = size.height - paddingTop - captionSize.height - FLOATING_BUTTON_CLEARANCE;
+  const globeSize = Math.min(size.width * MAX_WIDTH_RATIO, freeHeight);
   const [initialCenter] = useState(stores.camera.getState().center);
   const [{ countryCount, cityCount, placeCount }] = usePlacesQuery(
     useCallback((database) => readJournalStats(database, listId), [listId]),
@@ -60,13 +63,15 @@ export function GlobeView({ pins, listId }: GlobeViewProps): ReactElement {
         </Defs>
         <Rect x="-40%" width="180%" height="100%" fill="url(#sky)" />
       </Svg>
-      <Globe
-        pins={pins}
-        size={Math.min(size.width * MAX_WIDTH_RATIO, freeHeight)}
-        initialCenter={initialCenter}
-        isActive={isFocused}
-        onPress={openFlatMap}
-      />
+      <Suspense fallback={<View style={{ height: globeSize }} />}>
+        <Globe
+          pins={pins}
+          size={globeSize}
+          initialCenter={initialCenter}
+          isActive={isFocused}
+          onPress={openFlatMap}
+        />
+      </Suspense>
       <View accessible onLayout={updateCaptionSize} style={styles.caption}>
         <Text variant="title" align="center" isTabular>
           {translate("common.countryCount", { count: countryCount })}
