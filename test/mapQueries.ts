@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import type { Camera, LatLng } from "react-native-maps";
+import type { LatLng } from "react-native-maps";
+
+import type { MapCamera } from "@/services/MapComponents";
 
 type Element = ReturnType<typeof screen.getByTestId>;
 
@@ -18,7 +20,7 @@ export function getMainMap() {
   return screen.getByTestId("main-map", QUERY_OPTIONS);
 }
 
-export function getCamera(map = getMainMap()): Camera {
+export function getCamera(map = getMainMap()): MapCamera {
   return map.props.camera;
 }
 
@@ -54,7 +56,7 @@ export async function pressMap(coordinate: LatLng, map = getMainMap()) {
 }
 
 /** Pans and zooms as a finished gesture does. */
-export async function moveCamera(camera: Partial<Camera>, map = getMainMap()) {
+export async function moveCamera(camera: Partial<MapCamera>, map = getMainMap()) {
   await emitEvent(map, "cameraMove", camera);
 }
 

@@ -45,8 +45,8 @@ export function BrowserMapView({ ref, ...props }: MapComponentProps): ReactEleme
     const created = createBrowserMap(containerRef.current, canvasRef.current, controller.signal);
     const { map } = created;
     created.setPadding(getProps().mapPadding);
-    created.handle.setCamera(getProps().initialCamera ?? {});
-    map.on("moveend", () => getProps().onRegionChangeComplete?.());
+    created.handle.setCamera(getProps().initialCamera);
+    map.on("moveend", () => getProps().onCameraIdle?.(created.getCamera()));
     listenForPresses(
       map,
       {

@@ -1,9 +1,9 @@
 import * as Leaflet from "leaflet";
 import { createContext, use } from "react";
-import type { Camera, EdgePadding, LatLng, Point } from "react-native-maps";
+import type { EdgePadding, LatLng, Point } from "react-native-maps";
 
 import { getZoomForWorldSize } from "@/lib/mercator";
-import type { MapHandle } from "@/services/MapComponents";
+import type { MapCamera, MapHandle } from "@/services/MapComponents";
 
 import { createPainter, type Painter } from "./createPainter";
 import { toCoordinate, toNearestLatLng } from "./mapEvents";
@@ -12,6 +12,7 @@ export interface BrowserMap {
   map: Leaflet.Map;
   painter: Painter;
   handle: MapHandle;
+  getCamera(): MapCamera;
   setPadding(padding: EdgePadding | undefined): void;
   getWindowPoint(coordinate: LatLng): Point;
 }
@@ -32,7 +33,6 @@ export function useBrowserMap(): BrowserMap {
 }
 
 const MAX_ZOOM = 19;
-const DEFAULT_ANIMATION_MS = 500;
 // Leaflet has no bounds for latitude alone, so the longitude allows 100 turns each way.
 const MAX_BOUNDS = Leaflet.latLngBounds([-85.05, -36_000], [85.05, 36_000]);
 
@@ -60,12 +60,12 @@ export function createBrowserMap(
   /** From the centre of the container to that of the padded area, where the camera points. */
   let targetOffset = Leaflet.point(0, 0);
 
-  function getCamera(): Camera & { zoom: number } {
+  function getCamera(): MapCamera {
     const target = map.unproject(map.project(map.getCenter()).add(targetOffset));
-    return { center: toCoordinate(target), zoom: map.getZoom(), heading: 0, pitch: 0 };
+    return { center: toCoordinate(target), zoom: map.getZoom() };
   }
 
-  function resolveView(change: Partial<Camera>): [center: Leaflet.LatLng, zoom: number] {
+  function resolveView(change: Partial<MapCamera>): [center: Leaflet.LatLng, zoom: number] {
     const camera = { ...getCamera(), ...change };
     const zoom = Math.min(Math.max(camera.zoom, map.getMinZoom()), MAX_ZOOM);
     const target = map.project(toNearestLatLng(map, camera.center), zoom);
@@ -91,11 +91,11 @@ export function createBrowserMap(
     map,
     painter: createPainter(map, canvas, signal),
     handle: {
-      getCamera: async () => getCamera(),
       setCamera: (change) => map.setView(...resolveView(change), { animate: false }),
-      animateCamera: (change, { duration = DEFAULT_ANIMATION_MS } = {}) =>
+      animateCamera: (change, { duration }) =>
         map.flyTo(...resolveView(change), { duration: duration / 1000 }),
     },
+    getCamera,
     setPadding({ top, right, bottom, left } = { top: 0, right: 0, bottom: 0, left: 0 }) {
       targetOffset = Leaflet.point((left - right) / 2, (top - bottom) / 2);
     },

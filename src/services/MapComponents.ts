@@ -1,22 +1,31 @@
 import type { ComponentType, ReactNode, Ref } from "react";
-import type NativeMapView from "react-native-maps";
 import type { MapMarkerProps, MapPolygonProps, MapViewProps } from "react-native-maps";
+
+import type { Coordinate } from "@/lib/coordinates";
+
+export interface MapCamera {
+  /** The coordinate at the centre of the map's padded area. */
+  center: Coordinate;
+  zoom: number;
+}
 
 /**
  * Cameras only: react-native-maps' regions do not round-trip, and on Android their
- * `longitudeDelta` is negative across the antimeridian.
+ * `longitudeDelta` is negative across the antimeridian. Call these after `onMapReady`.
  */
-export type MapHandle = Pick<NativeMapView, "animateCamera" | "getCamera" | "setCamera">;
+export interface MapHandle {
+  setCamera(change: Partial<MapCamera>): void;
+  /** iOS ignores `duration`, which is in milliseconds. */
+  animateCamera(change: Partial<MapCamera>, options: { duration: number }): void;
+}
 
 export type MapComponentProps = Pick<
   MapViewProps,
   | "customMapStyle"
-  | "initialCamera"
   | "mapPadding"
   | "mapType"
   | "onLongPress"
   | "onMapReady"
-  | "onPress"
   | "scrollEnabled"
   | "style"
   | "testID"
@@ -24,8 +33,9 @@ export type MapComponentProps = Pick<
   | "zoomEnabled"
 > & {
   ref?: Ref<MapHandle>;
-  /** Called when the camera comes to rest; `getCamera` then returns its position. */
-  onRegionChangeComplete?: () => void;
+  initialCamera: MapCamera;
+  onCameraIdle?: (camera: MapCamera) => void;
+  onPress?: (event: { nativeEvent: { coordinate: Coordinate } }) => void;
   children?: ReactNode;
 };
 

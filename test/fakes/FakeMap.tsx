@@ -1,46 +1,33 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from "react";
 import { View } from "react-native";
-import type { Camera } from "react-native-maps";
 
 import type {
+  MapCamera,
   MapComponentProps,
   MapComponents,
   MarkerComponentProps,
   PolygonComponentProps,
 } from "@/services/MapComponents";
 
-const DEFAULT_CAMERA: Camera = {
-  center: { latitude: 0, longitude: 0 },
-  zoom: 2,
-  heading: 0,
-  pitch: 0,
-};
-
 /** Called on every render, with the props, so that tests can count renders. */
 export const recordMarkerRender = jest.fn();
 export const recordPolygonRender = jest.fn();
 
-/** Exposes its props, its `camera` and an `onCameraMove` event that stands for a gesture. */
+/** Exposes its props, its `camera` and an `onCameraMove` event that simulates a gesture. */
 function FakeMapView({ ref, initialCamera, testID = "map", ...props }: MapComponentProps) {
-  const [camera, setCamera] = useState(initialCamera ?? DEFAULT_CAMERA);
-  const cameraRef = useRef(camera);
+  const [camera, setCamera] = useState(initialCamera);
 
-  function moveCamera(change: Partial<Camera>) {
-    cameraRef.current = { ...cameraRef.current, ...change };
-    setCamera(cameraRef.current);
+  function moveCamera(change: Partial<MapCamera>) {
+    setCamera((current) => ({ ...current, ...change }));
   }
 
-  useImperativeHandle(ref, () => ({
-    animateCamera: moveCamera,
-    setCamera: moveCamera,
-    getCamera: async () => cameraRef.current,
-  }));
+  useImperativeHandle(ref, () => ({ animateCamera: moveCamera, setCamera: moveCamera }));
 
   const emitReady = useEffectEvent(() => props.onMapReady?.());
   useEffect(() => emitReady(), []);
 
   const [cameraAtMount] = useState(camera);
-  const emitIdle = useEffectEvent(() => props.onRegionChangeComplete?.());
+  const emitIdle = useEffectEvent(() => props.onCameraIdle?.(camera));
   useEffect(() => {
     if (camera !== cameraAtMount) emitIdle();
   }, [camera, cameraAtMount]);

@@ -45,14 +45,16 @@ const CountryFill = memo(function CountryFill({
   ));
 });
 
-/** Fills each country that holds one of `pins`. MapView mounts its children after `onMapReady`. */
+/** Fills each country that holds one of `pins`. */
 export function CountryFills({ pins, zoom }: CountryFillsProps): ReactNode {
   const shapes = useCountryShapes();
   const color = useSetting("countryFillColor");
   const opacities = useMemo(() => computeFillOpacities(pins), [pins]);
   if (!shapes || zoom > MAX_FILL_ZOOM) return null;
 
-  return Array.from(opacities, ([countryCode, opacity]) => (
+  // The order must be stable: on iOS, a polygon that moves among its siblings loses its path.
+  const fills = [...opacities].sort(([first], [second]) => (first < second ? -1 : 1));
+  return fills.map(([countryCode, opacity]) => (
     <CountryFill
       key={countryCode}
       countryCode={countryCode}

@@ -3,19 +3,16 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { Pin } from "@/db/records";
 import type { MapHandle } from "@/services/MapComponents";
-import { projectPin } from "@/state/createPinsStore";
 
-import { groupOverlappingPins } from "./clusterPins";
 import { CountryFills } from "./CountryFills";
-import { fitCamera, MIN_ZOOM } from "./fitCamera";
 import { JournalMap } from "./JournalMap";
+import { layOutPreview, PREVIEW_PADDING } from "./layOutPreview";
 import { PlaceMarker } from "./PlaceMarker";
 import { useLayoutSize } from "./useLayoutSize";
 import { useMapStyle } from "./useMapStyle";
-import { findInViewport, getPaddedSize, type MapCamera, NO_PADDING } from "./viewport";
 
 interface MapPreviewProps {
-  /** Keep the array's identity between renders: a new one is fitted again. */
+  /** Keep the array's identity between renders: a new one is fitted again, in linear time. */
   pins: readonly Pin[];
   hasFills?: boolean;
   maxZoom?: number;
@@ -27,21 +24,9 @@ interface MapPreviewProps {
 }
 
 const ESTIMATED_SIZE = { width: 350, height: 160 };
-const WORLD_CAMERA: MapCamera = { center: { latitude: 30, longitude: 10 }, zoom: MIN_ZOOM };
 const TOWN_ZOOM = 11;
-const MAX_MARKER_COUNT = 12;
-const MAX_SAMPLE_SIZE = 500;
-/** A pin stands above its coordinate, so the camera's target lies below the centre. */
-const PADDING = { ...NO_PADDING, top: 28 };
 
-/** Returns evenly spaced pins, which bounds the cost of fitting and grouping them. */
-function takeSample(pins: readonly Pin[]): Pin[] {
-  const length = Math.min(pins.length, MAX_SAMPLE_SIZE);
-  const indexes = Array.from({ length }, (_, index) => Math.floor((index * pins.length) / length));
-  return indexes.flatMap((index) => pins[index] ?? []);
-}
-
-/** A still map fitted to `pins`. It draws at most 12 of them, from the most crowded areas. */
+/** A static map fitted to `pins`. It ignores touches, so it can lie in a button or a scroll view. */
 export function MapPreview({
   pins,
   hasFills = false,
@@ -55,13 +40,10 @@ export function MapPreview({
   const [isReady, setIsReady] = useState(false);
   const [size, updateSize] = useLayoutSize(ESTIMATED_SIZE);
 
-  const { camera, drawnPins } = useMemo(() => {
-    const sample = takeSample(pins).map(projectPin);
-    const camera = fitCamera(sample, getPaddedSize(size, PADDING), maxZoom) ?? WORLD_CAMERA;
-    const visiblePins = findInViewport(sample, { camera, size, padding: PADDING });
-    const groups = groupOverlappingPins(visiblePins, camera.zoom).slice(0, MAX_MARKER_COUNT);
-    return { camera, drawnPins: groups.flatMap((group) => group.pins.slice(0, 1)) };
-  }, [pins, size, maxZoom]);
+  const { camera, drawnPins } = useMemo(
+    () => layOutPreview(pins, size, maxZoom),
+    [pins, size, maxZoom],
+  );
 
   useEffect(() => {
     if (isReady) mapRef.current?.setCamera(camera);
@@ -74,7 +56,7 @@ export function MapPreview({
           ref={mapRef}
           testID={testID}
           initialCamera={camera}
-          mapPadding={PADDING}
+          mapPadding={PREVIEW_PADDING}
           scrollEnabled={false}
           zoomEnabled={false}
           onMapReady={() => setIsReady(true)}

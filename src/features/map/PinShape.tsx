@@ -5,10 +5,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 import type { ListAppearance } from "@/features/lists/useListAppearance";
 import { useTheme } from "@/theme/useTheme";
 
-export const PIN_WIDTH = 36;
-export const PIN_HEIGHT = 44;
-/** The tip, as fractions of the size. The shadow lies below it. */
-export const PIN_ANCHOR = { x: 0.5, y: 41 / PIN_HEIGHT };
+import { PIN_HEIGHT, PIN_WIDTH } from "./pinDimensions";
 
 const HEAD_CENTER = { x: 18, y: 18 };
 const OUTLINE = "M18 40C13.6 34.6 4 27.4 4 18a14 14 0 0 1 28 0c0 9.4-9.6 16.6-14 22z";

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useListAppearance } from "@/features/lists/useListAppearance";
 import type { MarkerComponentProps } from "@/services/MapComponents";
 
-import { PIN_ANCHOR, PinShape } from "./PinShape";
+import { PIN_ANCHOR } from "./pinDimensions";
+import { PinShape } from "./PinShape";
 import { SnapshotMarker } from "./SnapshotMarker";
 
 type PlaceMarkerProps = Omit<MarkerComponentProps, "anchor" | "children" | "tracksViewChanges"> & {

@@ -9,13 +9,13 @@ import {
 import type { LatLng } from "react-native-maps";
 import Svg, { Path } from "react-native-svg";
 
+import type { Size } from "./viewport";
 import {
   buildDotPath,
   buildFillPaths,
   getOffset,
   getViewport,
   LAND_PATH,
-  type Size,
   type WorldBounds,
 } from "./worldOutline";
 

@@ -5,14 +5,14 @@ import type { ProjectedPin } from "@/state/createPinsStore";
 import { CELL_SIZE, type CellGroup, getColumnCount, groupByCell } from "./groupByCell";
 import { createViewportTest, findInViewport, type MapViewport } from "./viewport";
 
-/** What one marker stands for: a single pin, or several that would overlap. */
+/** The pins of one marker: a single pin, or several that would overlap. */
 export interface PinGroup {
   key: string;
   coordinate: Coordinate;
   pins: ProjectedPin[];
 }
 
-export const MAX_UNCLUSTERED_PIN_COUNT = 200;
+const MAX_UNCLUSTERED_PIN_COUNT = 200;
 
 /** Markers are drawn this far beyond the screen, so that a short pan uncovers no empty edge. */
 const OVERSCAN = 2 * CELL_SIZE;
@@ -69,7 +69,7 @@ function mergeOverlappingCells(
 }
 
 /** Groups `pins` so that no two markers overlap at `zoom`. Returns the largest groups first. */
-export function groupOverlappingPins(pins: readonly ProjectedPin[], zoom: number): PinGroup[] {
+function groupOverlappingPins(pins: readonly ProjectedPin[], zoom: number): PinGroup[] {
   return mergeOverlappingCells(groupByCell(pins, zoom), zoom).map(({ index, items, center }) => ({
     key: `${Math.floor(zoom)}/${index}`,
     coordinate: unprojectPoint(center),

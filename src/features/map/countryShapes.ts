@@ -2,7 +2,7 @@ import type { LatLng } from "react-native-maps";
 
 export type CountryPolygon = { coordinates: LatLng[]; holes: LatLng[][] };
 
-type CountryShapes = ReadonlyMap<string, CountryPolygon[]>;
+export type CountryShapes = ReadonlyMap<string, CountryPolygon[]>;
 type Ring = [longitude: number, latitude: number][];
 
 let cachedShapes: CountryShapes | undefined;

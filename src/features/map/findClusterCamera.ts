@@ -1,8 +1,8 @@
 import type { Coordinate } from "@/lib/coordinates";
+import type { MapCamera } from "@/services/MapComponents";
 
 import { fitCamera } from "./fitCamera";
-import type { MapCamera } from "./viewport";
-import type { Size } from "./worldOutline";
+import type { Size } from "./viewport";
 
 const MAX_CLUSTER_ZOOM = 18;
 /** Coordinates that a map this close still cannot tell apart lie within about two metres. */

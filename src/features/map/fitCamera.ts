@@ -6,17 +6,17 @@ import {
   projectLongitude,
   unprojectPoint,
 } from "@/lib/mercator";
+import type { MapCamera } from "@/services/MapComponents";
 
 import { groupByCell } from "./groupByCell";
-import { findInViewport, type MapCamera } from "./viewport";
-import type { Size } from "./worldOutline";
+import { findInViewport, type Size } from "./viewport";
 
-/** The Google Maps SDK zooms out no further. */
+/** The least that Google's SDKs allow. Android can raise it for a large map view. */
 export const MIN_ZOOM = 2;
 export const NEIGHBOURHOOD_ZOOM = 14;
 
 /** Space for a marker between the outermost coordinate and the edge, in points. */
-const EDGE_MARGIN = 36;
+const DEFAULT_MARGIN = 36;
 
 interface LongitudeRange {
   west: number;
@@ -65,13 +65,14 @@ export function fitCamera(
   coordinates: readonly Coordinate[],
   { width, height }: Size,
   maxZoom = NEIGHBOURHOOD_ZOOM,
+  margin = DEFAULT_MARGIN,
 ): MapCamera | undefined {
   const center = findDensestCoordinate(coordinates);
   if (!center) return undefined;
 
   const size = {
-    width: Math.max(1, width - 2 * EDGE_MARGIN),
-    height: Math.max(1, height - 2 * EDGE_MARGIN),
+    width: Math.max(1, width - 2 * margin),
+    height: Math.max(1, height - 2 * margin),
   };
   let camera = fitAll(coordinates, size);
   if (camera.zoom < MIN_ZOOM) {

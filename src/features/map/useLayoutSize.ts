@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
-import type { Size } from "./worldOutline";
+import type { Size } from "./viewport";
 
 /** Returns a view's size, which is `estimatedSize` until its first layout, and its `onLayout`. */
 export function useLayoutSize(estimatedSize: Size): [Size, (event: LayoutChangeEvent) => void] {

@@ -2,13 +2,11 @@ import type { EdgePadding, Point } from "react-native-maps";
 
 import type { Coordinate } from "@/lib/coordinates";
 import { getWorldSize, projectCoordinate, unprojectPoint } from "@/lib/mercator";
+import type { MapCamera } from "@/services/MapComponents";
 
-import type { Size } from "./worldOutline";
-
-export interface MapCamera {
-  /** The coordinate at the centre of the map's padded area. */
-  center: Coordinate;
-  zoom: number;
+export interface Size {
+  width: number;
+  height: number;
 }
 
 export interface MapViewport {

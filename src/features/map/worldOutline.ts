@@ -1,11 +1,12 @@
 import type { LatLng } from "react-native-maps";
 
+import { projectCoordinate } from "@/lib/mercator";
+
 import outline from "../../../assets/geo/world-outline.json";
+import type { Size } from "./viewport";
 
 /** In degrees. `west` must be less than `east`: the outline does not wrap at the antimeridian. */
 export type WorldBounds = { west: number; south: number; east: number; north: number };
-
-export type Size = { width: number; height: number };
 
 /** The visible rectangle in outline units, and the points that one unit covers on screen. */
 export type Viewport = Size & { x: number; y: number; scale: number };
@@ -26,19 +27,15 @@ export const LAND_PATH = Object.values(COUNTRIES)
   .map(({ path }) => path)
   .join("");
 
-/** Projects to outline units with Web Mercator. */
-function projectCoordinate({ latitude, longitude }: LatLng): { x: number; y: number } {
-  const mercatorY = Math.asinh(Math.tan((latitude * Math.PI) / 180));
-  return {
-    x: (0.5 + longitude / 360) * outline.size,
-    y: (0.5 - mercatorY / (2 * Math.PI)) * outline.size,
-  };
+function projectToOutline(coordinate: LatLng): { x: number; y: number } {
+  const { x, y } = projectCoordinate(coordinate);
+  return { x: x * outline.size, y: y * outline.size };
 }
 
 /** Centres `bounds` in a box of `size` and crops whichever dimension overflows. */
 export function getViewport({ west, south, east, north }: WorldBounds, size: Size): Viewport {
-  const topLeft = projectCoordinate({ latitude: north, longitude: west });
-  const bottomRight = projectCoordinate({ latitude: south, longitude: east });
+  const topLeft = projectToOutline({ latitude: north, longitude: west });
+  const bottomRight = projectToOutline({ latitude: south, longitude: east });
   const scale = Math.max(
     size.width / (bottomRight.x - topLeft.x),
     size.height / (bottomRight.y - topLeft.y),
@@ -56,7 +53,7 @@ export function getViewport({ west, south, east, north }: WorldBounds, size: Siz
 
 /** Returns the offset of `coordinate` from the top left of the box, in points. */
 export function getOffset(coordinate: LatLng, viewport: Viewport): { left: number; top: number } {
-  const { x, y } = projectCoordinate(coordinate);
+  const { x, y } = projectToOutline(coordinate);
   return { left: (x - viewport.x) * viewport.scale, top: (y - viewport.y) * viewport.scale };
 }
 

@@ -5,7 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useListAppearance } from "@/features/lists/useListAppearance";
-import { PIN_ANCHOR, PIN_HEIGHT, PinShape } from "@/features/map/PinShape";
+import { PIN_ANCHOR, PIN_HEIGHT } from "@/features/map/pinDimensions";
+import { PinShape } from "@/features/map/PinShape";
 import { translate } from "@/locales/translate";
 import { DURATIONS_MS } from "@/theme/tokens";
 

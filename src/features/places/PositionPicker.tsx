@@ -11,12 +11,11 @@ import { Text } from "@/components/Text";
 import type { Place } from "@/db/records";
 import { useAddressLookup, type AddressLookup } from "@/features/geocoding/useAddressLookup";
 import { JournalMap } from "@/features/map/JournalMap";
-import type { MapCamera } from "@/features/map/viewport";
 import type { Coordinate } from "@/lib/coordinates";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { getWorldSize, projectCoordinate, unprojectPoint } from "@/lib/mercator";
 import { translate } from "@/locales/translate";
-import type { MapHandle } from "@/services/MapComponents";
+import type { MapCamera, MapHandle } from "@/services/MapComponents";
 import { DURATIONS_MS, SPACING } from "@/theme/tokens";
 
 import { AddressLine } from "./AddressLine";
@@ -64,14 +63,9 @@ export function PositionPicker({
     movePin(unprojectPoint({ x: x + offset.x / worldSize, y: y + offset.y / worldSize }));
   }
 
-  async function followCamera(): Promise<void> {
-    const camera = await mapRef.current?.getCamera();
-    if (camera?.zoom === undefined) return;
-    const { center, zoom: cameraZoom } = camera;
-    setZoom(cameraZoom);
-    setCoordinate((current) =>
-      isAtCenter(current, { center, zoom: cameraZoom }) ? current : center,
-    );
+  function followCamera(camera: MapCamera): void {
+    setZoom(camera.zoom);
+    setCoordinate((current) => (isAtCenter(current, camera) ? current : camera.center));
   }
 
   const footer = (
@@ -108,7 +102,7 @@ export function PositionPicker({
           testID="picker-map"
           initialCamera={initialCamera}
           onPress={({ nativeEvent }) => movePin(nativeEvent.coordinate)}
-          onRegionChangeComplete={() => void followCamera()}
+          onCameraIdle={followCamera}
           style={StyleSheet.absoluteFill}
         />
         <PickerPin listIds={listIds} onDrop={movePinBy} />

@@ -9,7 +9,8 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { useListAppearance } from "@/features/lists/useListAppearance";
-import { PIN_ANCHOR, PIN_HEIGHT, PIN_WIDTH, PinShape } from "@/features/map/PinShape";
+import { PIN_ANCHOR, PIN_HEIGHT, PIN_WIDTH } from "@/features/map/pinDimensions";
+import { PinShape } from "@/features/map/PinShape";
 import { DURATIONS_MS } from "@/theme/tokens";
 
 interface DroppingPinProps {

@@ -7,7 +7,7 @@ import { clusterPins, type PinGroup } from "@/features/map/clusterPins";
 import { CountryFills } from "@/features/map/CountryFills";
 import { findClusterCamera } from "@/features/map/findClusterCamera";
 import { JournalMap } from "@/features/map/JournalMap";
-import { PIN_HEIGHT } from "@/features/map/PinShape";
+import { PIN_HEIGHT } from "@/features/map/pinDimensions";
 import { PlaceMarker } from "@/features/map/PlaceMarker";
 import { useLayoutSize } from "@/features/map/useLayoutSize";
 import { getPaddedSize, getScreenPoint, NO_PADDING } from "@/features/map/viewport";
@@ -82,7 +82,7 @@ export function MainMap({ pins, isHidden }: MainMapProps): ReactElement {
         initialCamera={initialCamera}
         mapPadding={padding}
         onMapReady={markReady}
-        onRegionChangeComplete={saveCamera}
+        onCameraIdle={saveCamera}
         onLongPress={({ nativeEvent }) => dropPin(nativeEvent.coordinate)}
         style={StyleSheet.absoluteFill}
       >

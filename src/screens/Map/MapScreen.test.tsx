@@ -175,6 +175,13 @@ describe("country fills", () => {
     expect(getCountryFill("FR")).toBe("rgba(232, 144, 44, 0.5)");
   });
 
+  it("keeps the fills in one order, whichever place comes first", async () => {
+    await renderMap([{ countryCode: "LI" }, { countryCode: "AD" }]);
+
+    const fills = within(getMainMap()).getAllByTestId(/^country-fill-/);
+    expect(fills.map(({ props }) => props.testID)).toEqual(["country-fill-AD", "country-fill-LI"]);
+  });
+
   it("hides the fills above zoom 8", async () => {
     await renderMap([{}]);
 

@@ -2,10 +2,9 @@ import { type RefObject, useCallback, useEffect, useRef, useState } from "react"
 import { useStore } from "zustand";
 
 import { fitCamera } from "@/features/map/fitCamera";
-import type { MapCamera } from "@/features/map/viewport";
-import type { Size } from "@/features/map/worldOutline";
+import type { Size } from "@/features/map/viewport";
 import { useIsMotionReduced } from "@/lib/useIsMotionReduced";
-import type { MapHandle } from "@/services/MapComponents";
+import type { MapCamera, MapHandle } from "@/services/MapComponents";
 import { useRuntime } from "@/state/useRuntime";
 import { DURATIONS_MS } from "@/theme/tokens";
 
@@ -16,11 +15,8 @@ export interface MainCamera {
   isReady: boolean;
   markReady(): void;
   moveCamera(change: Partial<MapCamera>): void;
-  saveCamera(): void;
+  saveCamera(camera: MapCamera): void;
 }
-
-// The map was unmounted, or the position was not stored: the next launch opens at an earlier one.
-function ignoreError(): void {}
 
 /** Keeps the main map's camera in its store, and carries out the requests of other screens. */
 export function useMainCamera(paddedSize: Size): MainCamera {
@@ -39,11 +35,9 @@ export function useMainCamera(paddedSize: Size): MainCamera {
     [isMotionReduced],
   );
 
-  function saveCamera(): void {
-    mapRef.current
-      ?.getCamera()
-      .then(({ center, zoom = camera.zoom }) => stores.camera.update({ center, zoom }))
-      .catch(ignoreError);
+  function saveCamera(idleCamera: MapCamera): void {
+    // A failed write only makes the next launch open at an earlier position.
+    stores.camera.update(idleCamera).catch(() => undefined);
   }
 
   useEffect(() => {

@@ -8,7 +8,7 @@ import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { Sheet } from "@/components/Sheet";
 import { useSnackbar } from "@/components/useSnackbar";
 import { useAddressLookup } from "@/features/geocoding/useAddressLookup";
-import type { MapCamera } from "@/features/map/viewport";
+import type { MapCamera } from "@/services/MapComponents";
 import { discardPhoto } from "@/features/photos/discardPhoto";
 import { AddressLine } from "@/features/places/AddressLine";
 import { hasChanges, updateDraftState } from "@/features/places/placeDraft";

@@ -7,11 +7,10 @@ import { FloatingPill } from "@/components/FloatingPill";
 import { IconButton } from "@/components/IconButton";
 import { JournalMap } from "@/features/map/JournalMap";
 import { PlaceMarker } from "@/features/map/PlaceMarker";
-import type { MapCamera } from "@/features/map/viewport";
 import type { Coordinate } from "@/lib/coordinates";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { translate } from "@/locales/translate";
-import type { MapHandle } from "@/services/MapComponents";
+import type { MapCamera, MapHandle } from "@/services/MapComponents";
 import { useRuntime } from "@/state/useRuntime";
 import { createStyles } from "@/theme/createStyles";
 import { DURATIONS_MS } from "@/theme/tokens";
@@ -44,9 +43,10 @@ export function SmallMap({
   const mapRef = useRef<MapHandle>(null);
   const [initialCamera] = useState(() => {
     const minZoom = isSavedPlace ? MIN_SAVED_PLACE_ZOOM : MIN_NEW_PLACE_ZOOM;
-    const zoom = Math.max(minZoom, stores.camera.getState().zoom + ZOOM_INCREASE);
-    return { center: coordinate, zoom: Math.min(MAX_ZOOM, zoom) };
+    const closerZoom = Math.max(minZoom, stores.camera.getState().zoom + ZOOM_INCREASE);
+    return { center: coordinate, zoom: Math.min(MAX_ZOOM, closerZoom) };
   });
+  const [zoom, setZoom] = useState(initialCamera.zoom);
   const [isReady, setIsReady] = useState(false);
   const { latitude, longitude } = coordinate;
 
@@ -61,10 +61,9 @@ export function SmallMap({
     onCoordinateChange(nativeEvent.coordinate);
   }
 
-  async function expandMap(): Promise<void> {
+  function expandMap(): void {
     Keyboard.dismiss();
-    const camera = isReady ? await mapRef.current?.getCamera() : undefined;
-    onExpand({ center: coordinate, zoom: camera?.zoom ?? initialCamera.zoom });
+    onExpand({ center: coordinate, zoom });
   }
 
   return (
@@ -79,6 +78,7 @@ export function SmallMap({
         testID="small-map"
         initialCamera={initialCamera}
         onMapReady={() => setIsReady(true)}
+        onCameraIdle={(camera) => setZoom(camera.zoom)}
         onPress={movePin}
         style={StyleSheet.absoluteFill}
       >
@@ -95,7 +95,7 @@ export function SmallMap({
         icon={Maximize2}
         variant="floating"
         label={translate("placeSheet.map.expand")}
-        onPress={() => void expandMap()}
+        onPress={expandMap}
         style={styles.expand}
       />
       <FloatingPill icon={Move} label={translate("placeSheet.map.hint")} style={styles.hint} />

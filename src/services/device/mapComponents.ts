@@ -1,11 +1,10 @@
-import { Polygon } from "react-native-maps";
-
 import type { MapComponents } from "../MapComponents";
 import { GoogleMapView } from "./GoogleMapView";
 import { GoogleMarker } from "./GoogleMarker";
+import { GooglePolygon } from "./GooglePolygon";
 
 export const mapComponents: MapComponents = {
   MapView: GoogleMapView,
   Marker: GoogleMarker,
-  Polygon,
+  Polygon: GooglePolygon,
 };
