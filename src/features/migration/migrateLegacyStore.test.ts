@@ -170,7 +170,7 @@ describe("a run", () => {
     },
   );
 
-  it.each([1, 3, 76, 200])("killed at entry %d resumes to the same journal", async (callCount) => {
+  it.each([1, 3, 101, 200])("killed at entry %d resumes to the same journal", async (callCount) => {
     const entries = generateLegacyEntries(200).map((entry) => ({ ...entry, photoUri: PHOTO_URI }));
     const uninterrupted = await migrateEntries(entries);
     const runtime = await createLegacyPhone(entries);

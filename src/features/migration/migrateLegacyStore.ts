@@ -25,8 +25,7 @@ interface ConvertedEntry {
   category: string;
 }
 
-// Each commit copies the pins store, so a fixed number of commits keeps the total time linear.
-const BATCH_COUNT = 50;
+const BATCH_SIZE = 100;
 
 /**
  * Carries the legacy places into the journal, and never modifies the legacy store. A run after an
@@ -49,7 +48,6 @@ async function migrate(
   reportProgress: ReportProgress,
 ): Promise<MigrationResult> {
   const parseEntry = createLegacyEntryParser();
-  const batchSize = Math.ceil(storedEntries.length / BATCH_COUNT);
   const batch: ConvertedEntry[] = [];
   const result: MigrationResult = {
     placeCount: 0,
@@ -72,7 +70,7 @@ async function migrate(
       const photo = entry.photoUri ? await importLegacyPhoto(runtime, entry) : null;
       place = { ...buildPlace(runtime, entry), ...coordinate, photoId: photo?.id ?? null };
       batch.push({ place, photo, category: entry.category });
-      if (batch.length === batchSize) commitBatch(runtime, batch.splice(0));
+      if (batch.length === BATCH_SIZE) commitBatch(runtime, batch.splice(0));
     }
     result.placeCount += 1;
     if (entry.photoUri && place.photoId === null) result.missingPhotoCount += 1;
