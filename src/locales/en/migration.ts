@@ -25,7 +25,7 @@ export const migration = {
     message: "The full text is still kept in your old data.",
   },
   failed: {
-    title: "Couldn’t bring your places over",
+    title: "Couldn’t bring your places\u00A0over",
     message: "Nothing is lost. Retry now, or continue and we’ll try again next time.",
     storageFull:
       "There isn’t enough space on this phone. Nothing is lost. Free some up and retry, or continue and we’ll try again next time.",
