@@ -13,6 +13,7 @@ import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 import { type Tone, TONES } from "./tones";
 import { useAnnouncement } from "./useAnnouncement";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 type BannerProps = {
   message: string;
@@ -38,6 +39,23 @@ export function Banner({
   const styles = useStyles();
   const { background, foreground } = TONES[tone];
   useAnnouncement(title ? `${title}. ${message}` : message);
+  const isActionBelow = useIsNarrowLayout() && !isFloating;
+
+  const actionButton = action && (
+    <Pressable
+      onPress={() => action.onPress()}
+      style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionBeside]}
+    >
+      <Text
+        variant="label"
+        weight="bold"
+        color={foreground}
+        align={isActionBelow ? "left" : "right"}
+      >
+        {action.label}
+      </Text>
+    </Pressable>
+  );
 
   return (
     <View
@@ -64,14 +82,9 @@ export function Banner({
         >
           {message}
         </Text>
+        {isActionBelow && actionButton}
       </View>
-      {action && (
-        <Pressable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" weight="bold" color={foreground} align="right">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      {!isActionBelow && actionButton}
     </View>
   );
 }
@@ -96,7 +109,8 @@ const useStyles = createStyles(({ spacing, radii, shadows }) => ({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: "35%",
     justifyContent: "center",
   },
+  actionBeside: { maxWidth: "35%" },
+  actionBelow: { marginBottom: -spacing.sm },
 }));

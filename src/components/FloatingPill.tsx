@@ -32,7 +32,7 @@ export function FloatingPill({
       {Icon && <Icon size={14} color={colors.text} style={styles.icon} />}
       <Text
         variant="label"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
@@ -58,7 +58,8 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: 10,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -6,6 +6,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { translate } from "@/locales/translate";
 import { createStyles } from "@/theme/createStyles";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 import { IconButton } from "./IconButton";
@@ -40,6 +41,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.input}
       />
       {value !== "" && (

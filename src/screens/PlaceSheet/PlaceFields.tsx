@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { TextField } from "@/components/TextField";
+import { useIsNarrowLayout } from "@/components/useIsNarrowLayout";
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from "@/db/records";
 import { translate } from "@/locales/translate";
 import type { PlaceValues } from "@/state/draftSchema";
@@ -30,28 +31,31 @@ function TitleField({ city }: Pick<PlaceFieldsProps, "city">): ReactElement {
     field: { ref, value, onChange },
     fieldState,
   } = useController<PlaceValues, "title">({ name: "title" });
+  const isNarrow = useIsNarrowLayout();
+
+  const citySuggestion = city !== null && value === "" && (
+    <SuggestionChip
+      label={translate("placeSheet.suggestions.city", { city })}
+      onPress={() => onChange(city)}
+      style={isNarrow ? styles.suggestionBelow : styles.suggestionInside}
+    />
+  );
 
   return (
-    <TextField
-      ref={ref}
-      label={translate("placeSheet.fields.title")}
-      placeholder={translate("placeSheet.fields.titlePlaceholder")}
-      value={value}
-      onChangeText={onChange}
-      error={fieldState.error?.message}
-      characterLimit={MAX_TITLE_LENGTH}
-      returnKeyType="done"
-      trailing={
-        city !== null &&
-        value === "" && (
-          <SuggestionChip
-            label={translate("placeSheet.suggestions.city", { city })}
-            onPress={() => onChange(city)}
-            style={styles.citySuggestion}
-          />
-        )
-      }
-    />
+    <View>
+      <TextField
+        ref={ref}
+        label={translate("placeSheet.fields.title")}
+        placeholder={translate("placeSheet.fields.titlePlaceholder")}
+        value={value}
+        onChangeText={onChange}
+        error={fieldState.error?.message}
+        characterLimit={MAX_TITLE_LENGTH}
+        returnKeyType="done"
+        trailing={!isNarrow && citySuggestion}
+      />
+      {isNarrow && citySuggestion}
+    </View>
   );
 }
 
@@ -77,5 +81,6 @@ function NotesField(): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md },
-  citySuggestion: { maxWidth: "50%", marginRight: SPACING.sm },
+  suggestionBelow: { alignSelf: "flex-start" },
+  suggestionInside: { maxWidth: "50%", marginRight: SPACING.sm },
 });
