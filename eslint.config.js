@@ -33,6 +33,8 @@ module.exports = defineConfig([
     "src/db/migrations",
   ]),
   expoConfig,
+  // The rule is for bundled code; Node runs the app configuration.
+  { files: ["**/app.config.ts"], rules: { "expo/no-dynamic-env-var": "off" } },
   // Its packages are installed only by `npm run build:geodata`.
   { files: ["scripts/geodata/**"], rules: { "import/no-unresolved": "off" } },
   {
