@@ -6,7 +6,7 @@ import { BROWSER_COMMANDS } from "../commands/browserCommands";
 
 declare global {
   interface Window {
-    runDevCommand?(name: string, argument?: unknown): Promise<unknown>;
+    runDevCommand(name: string, argument?: unknown): Promise<unknown>;
   }
 }
 

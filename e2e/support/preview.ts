@@ -4,7 +4,7 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_SAFE_AREA_INSETS = { top: 20, bottom: 0 };
 
 async function waitUntilStarted(page: Page): Promise<void> {
-  await page.waitForFunction(() => window.runDevCommand, null, { timeout: 120_000 });
+  await page.waitForFunction(() => "runDevCommand" in window, null, { timeout: 120_000 });
 }
 
 /** Opens the preview with a phone's safe areas. */
@@ -24,7 +24,7 @@ export async function runDevCommand(
   name: string,
   argument?: unknown,
 ): Promise<unknown> {
-  return page.evaluate((call) => window.runDevCommand?.(call.name, call.argument), {
+  return page.evaluate((call) => window.runDevCommand(call.name, call.argument), {
     name,
     argument,
   });
