@@ -1,11 +1,20 @@
 import { randomUUID } from "node:crypto";
 
+import type { Page } from "@playwright/test";
+
 import { getMainMap, longPressMap } from "../support/map";
 import { openApp, runDevCommand } from "../support/preview";
 import { openLoginPage, signIn } from "../support/signIn";
 import { expect, test } from "../support/test";
 
 const PARIS = { latitude: 48.8566, longitude: 2.3522 };
+
+async function openSignedIn(page: Page, subject: string): Promise<void> {
+  await openApp(page, "/sync");
+  await signIn(page, subject);
+  await expect(page.getByRole("heading", { name: "Synced" })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+}
 
 test("a place with a photo appears on another device without a reload", async ({
   page,
@@ -15,12 +24,7 @@ test("a place with a photo appears on another device without a reload", async ({
   const subject = randomUUID();
   const otherContext = await browser.newContext();
   const otherPage = await otherContext.newPage();
-  for (const device of [page, otherPage]) {
-    await openApp(device, "/sync");
-    await signIn(device, subject);
-    await expect(device.getByRole("heading", { name: "Synced" })).toBeVisible();
-    await device.getByRole("button", { name: "Back" }).click();
-  }
+  for (const device of [page, otherPage]) await openSignedIn(device, subject);
 
   await longPressMap(page, PARIS);
   await page.getByRole("textbox", { name: "Title" }).fill("Café");
@@ -32,6 +36,24 @@ test("a place with a photo appears on another device without a reload", async ({
   const photo = otherPage.getByRole("img", { name: "Photo of Café" });
   await expect(photo).toHaveJSProperty("naturalWidth", 512);
   await otherContext.close();
+});
+
+test.describe("from UTC+14 to UTC-11", () => {
+  test.use({ timezoneId: "Pacific/Kiritimati" });
+
+  test("a synced visit date stays the same day", async ({ page, browser }) => {
+    test.slow();
+    const subject = randomUUID();
+    const otherContext = await browser.newContext({ timezoneId: "Pacific/Pago_Pago" });
+    const otherPage = await otherContext.newPage();
+    for (const device of [page, otherPage]) await openSignedIn(device, subject);
+
+    await runDevCommand(page, "createPlaces", [{ title: "Café", visitedAt: "2025-12-03" }]);
+
+    await getMainMap(otherPage).getByRole("button", { name: /Café/ }).click();
+    await expect(otherPage.getByText(/\b3 Dec(ember)? 2025/).first()).toBeVisible();
+    await otherContext.close();
+  });
 });
 
 test("cancelling at the issuer leaves sync off and keeps the journal", async ({ page }) => {
