@@ -27,12 +27,20 @@ const ACTIONS = [
   ...["dropReplies", "delayReplies", "clearFaults", "toggleNetwork", "restart", "resetServer"],
 ] as const;
 
-const stepArbitrary = record({
-  action: constantFrom(...ACTIONS),
-  phoneIndex: nat(PHONE_COUNT - 1),
-  targetIndex: nat(2),
-  pauseMs: constantFrom(0, 0, 1, 5, 250, 1_000, 3_000),
-});
+type Action = (typeof ACTIONS)[number];
+
+function createStepArbitrary(actions: readonly Action[], pausesMs: number[]) {
+  return record({
+    action: constantFrom(...actions),
+    phoneIndex: nat(PHONE_COUNT - 1),
+    targetIndex: nat(2),
+    pauseMs: constantFrom(...pausesMs),
+  });
+}
+
+const faultyStep = createStepArbitrary(ACTIONS, [0, 0, 1_000, 3_000]);
+// No sync fits in these pauses, so every edit competes with the other phones' edits.
+const concurrentStep = createStepArbitrary(["renamePlace", "geocodePlace"], [0, 1, 20]);
 // Clocks that almost agree make concurrent edits land within milliseconds of each other.
 const skewsArbitrary = constantFrom(5, 500, 7_200_000).chain((maxSkewMs) =>
   array(integer({ min: -maxSkewMs, max: maxSkewMs }), {
@@ -41,7 +49,7 @@ const skewsArbitrary = constantFrom(5, 500, 7_200_000).chain((maxSkewMs) =>
   }),
 );
 
-type Step = { action: (typeof ACTIONS)[number]; targetIndex: number };
+type Step = { action: Action; targetIndex: number };
 
 interface History {
   userEdits: (Place | List)[];
@@ -142,6 +150,7 @@ async function expectThumbnailsSurvive(phone: Phone, edits: (Place | List)[]): P
   }
 }
 
+/** Returns signed-in phones that already share one place. */
 async function createPhones(skewsMs: number[]): Promise<Phone[]> {
   const server = createFakeSyncServer();
   server.getJournal("ada").pageSize = 3;
@@ -151,6 +160,8 @@ async function createPhones(skewsMs: number[]): Promise<Phone[]> {
     phone.services.clock.advance(skewMs);
     phones.push(phone);
   }
+  phones[0]!.journal.places.create(buildPlaceFields());
+  await advanceTime(QUIET_TIME_MS);
   return phones;
 }
 
@@ -160,12 +171,17 @@ beforeEach(() => {
   jest.spyOn(Math, "random").mockReturnValue(0.5);
 });
 
-it("converges on the latest edit of every record across three faulty phones", async () => {
-  const steps = array(stepArbitrary, { minLength: 20, maxLength: 60, size: "max" });
+it.each([
+  [
+    "edit many records under faults",
+    array(faultyStep, { minLength: 20, maxLength: 60, size: "max" }),
+  ],
+  ["compete for one place", array(concurrentStep, { minLength: 5, maxLength: 10 })],
+])("three phones that %s converge on the latest edits", async (_description, steps) => {
   const property = asyncProperty(skewsArbitrary, steps, async (skewsMs, steps) => {
     jest.clearAllTimers();
-    const phones = await createPhones(skewsMs);
     jest.setSystemTime(Date.UTC(2026, 9, 15));
+    const phones = await createPhones(skewsMs);
     const history: History = { userEdits: [], automaticEdits: [] };
 
     for (const [stepIndex, step] of steps.entries()) {
