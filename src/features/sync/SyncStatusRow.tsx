@@ -22,7 +22,7 @@ export function SyncStatusRow(): ReactElement {
       value={isUpToDate ? time : undefined}
       leading={<IconTile {...CONDITION_APPEARANCES[condition]} />}
       hasChevron
-      onPress={() => router.push("/sync")}
+      onPress={() => router.navigate("/sync")}
     />
   );
 }

@@ -42,5 +42,5 @@ export function RejectedRecordsCard({ records }: { records: RejectedRecord[] }):
 
 function openEditor({ entity, ownerId }: RejectedRecord): void {
   const pathname = entity === "list" ? "/list-editor" : "/place/[id]/edit";
-  router.push({ pathname, params: { id: ownerId } });
+  router.navigate({ pathname, params: { id: ownerId } });
 }
