@@ -24,6 +24,7 @@ export function convertLegacyText({ name, note, date, dateText }: LegacyEntry): 
 }
 
 export function splitAtCodePoint(text: string, index: number): [head: string, rest: string] {
+  if (text.length <= index) return [text, ""];
   const codePoints = Array.from(text);
   return [codePoints.slice(0, index).join(""), codePoints.slice(index).join("")];
 }

@@ -7,7 +7,7 @@ import { isStorageFullError } from "@/services/isStorageFullError";
 import type { Runtime } from "@/state/createRuntime";
 
 import { createPhotoFromUri } from "../photos/createPhotoFromUri";
-import type { LegacyEntry } from "./readLegacyStore";
+import { deriveLegacyPhotoId, type LegacyEntry } from "./readLegacyStore";
 
 const PHOTO_TIMEOUT_MS = 30_000;
 const IOS_CONTAINER_PREFIX = /^.*\/Containers\/Data\/Application\/[^/]+\//;
@@ -15,14 +15,14 @@ const IOS_CONTAINER_PREFIX = /^.*\/Containers\/Data\/Application\/[^/]+\//;
 /** Resolves to null when the photo cannot be read. A full disk rejects, so a retry still gets it. */
 export async function importLegacyPhoto(
   runtime: Runtime,
-  { photoId, photoUri }: LegacyEntry,
+  { placeId, photoUri }: LegacyEntry,
 ): Promise<PhotoRef | null> {
   const { files } = runtime.services;
   const uri = rebaseContainerUri(files, photoUri);
   try {
     return await pTimeout(
       createPhotoFromUri(runtime, {
-        id: photoId,
+        id: deriveLegacyPhotoId(placeId),
         uri,
         shouldCopyOriginal: uri.startsWith("file:"),
       }),

@@ -28,21 +28,20 @@ interface ConvertedEntry {
 const BATCH_SIZE = 100;
 
 /**
- * Carries the legacy places into the journal, and never modifies the legacy store. A run after an
- * interrupted one skips the stored ids. Resolves to null when there is nothing to carry over.
+ * Imports the legacy places into the journal, and never modifies the legacy store. A run after an
+ * interrupted one skips the stored ids. Resolves to null when the legacy store is absent or empty.
  */
 export async function migrateLegacyStore(
   runtime: Runtime,
   reportProgress: ReportProgress,
 ): Promise<MigrationResult | null> {
-  const storedEntries = (await readLegacyStore(runtime.services.keyValueStorage)) ?? [];
-  const result =
-    storedEntries.length > 0 && (await migrate(runtime, storedEntries, reportProgress));
+  const storedEntries = await readLegacyStore(runtime.services.keyValueStorage);
+  const result = await migrateEntries(runtime, storedEntries, reportProgress);
   await runtime.stores.settings.update({ migrationDone: true });
-  return result || null;
+  return storedEntries.length > 0 ? result : null;
 }
 
-async function migrate(
+async function migrateEntries(
   runtime: Runtime,
   storedEntries: readonly unknown[],
   reportProgress: ReportProgress,
@@ -65,32 +64,30 @@ async function migrate(
       continue;
     }
 
+    const { isShortened, ...text } = convertLegacyText(entry);
     let place: ConvertedEntry["place"] | undefined = runtime.journal.places.findById(entry.placeId);
     if (!place) {
       const photo = entry.photoUri ? await importLegacyPhoto(runtime, entry) : null;
-      place = { ...buildPlace(runtime, entry), ...coordinate, photoId: photo?.id ?? null };
+      place = { ...buildPlace(runtime, entry), ...text, ...coordinate, photoId: photo?.id ?? null };
       batch.push({ place, photo, category: entry.category });
       if (batch.length === BATCH_SIZE) commitBatch(runtime, batch.splice(0));
     }
     result.placeCount += 1;
     if (entry.photoUri && place.photoId === null) result.missingPhotoCount += 1;
-    if (convertLegacyText(entry).isShortened) result.shortenedNotesCount += 1;
+    if (isShortened) result.shortenedNotesCount += 1;
   }
-  commitBatch(runtime, batch);
+  if (batch.length > 0) commitBatch(runtime, batch);
   return result;
 }
 
 function buildPlace(
   { services }: Runtime,
   entry: LegacyEntry,
-): Omit<Place, "listIds" | "latitude" | "longitude" | "photoId"> {
+): Omit<Place, "title" | "notes" | "latitude" | "longitude" | "listIds" | "photoId"> {
   const now = services.clock.now();
-  const { title, notes } = convertLegacyText(entry);
   return {
     ...PENDING_ADDRESS,
     id: entry.placeId,
-    title,
-    notes,
     visitedAt: entry.date ?? toCalendarDate(now),
     source: "legacy",
     createdAt: toTimestamp(now),

@@ -13,12 +13,11 @@ import { visitDateSchema } from "../places/placeFieldSchemas";
 export const LEGACY_STORAGE_KEY = "savedPlaces";
 
 /** Changing it would give migrated records new ids, and so duplicate them. */
-export const LEGACY_UUID_NAMESPACE = "3f0c5a52-8d0b-4c7e-9a54-6b1f2e7d9c41";
+const LEGACY_UUID_NAMESPACE = "3f0c5a52-8d0b-4c7e-9a54-6b1f2e7d9c41";
 
 /** Absent text is empty. */
 export interface LegacyEntry {
   placeId: string;
-  photoId: string;
   /** Null makes the entry unusable. */
   coordinate: Coordinate | null;
   name: string;
@@ -30,25 +29,10 @@ export interface LegacyEntry {
   dateText: string;
 }
 
-const textSchema = z
-  .union([z.string(), z.number()])
-  .catch("")
-  .transform((value) => removeUnstorableCharacters(String(value)));
-
-const fieldsSchema = z.object({
-  name: textSchema,
-  lat: textSchema,
-  lng: textSchema,
-  date: textSchema,
-  note: textSchema,
-  category: textSchema,
-  photoUri: textSchema,
-});
-
-/** Resolves to null when there is no legacy store, and rejects when it is not a JSON array. */
-export async function readLegacyStore(storage: KeyValueStorage): Promise<unknown[] | null> {
+/** Resolves to [] when there is no legacy store, and rejects when it is not a JSON array. */
+export async function readLegacyStore(storage: KeyValueStorage): Promise<unknown[]> {
   const text = await storage.getItem(LEGACY_STORAGE_KEY);
-  return text === null ? null : z.array(z.unknown()).parse(JSON.parse(text));
+  return text === null ? [] : z.array(z.unknown()).parse(JSON.parse(text));
 }
 
 /** The parser must see the entries once each and in order, because it numbers identical ones. */
@@ -61,19 +45,33 @@ export function createLegacyEntryParser(): (storedEntry: unknown) => LegacyEntry
     occurrenceCounts.set(json, occurrenceIndex + 1);
     const placeId = createUuidV5(`place:${occurrenceIndex}:${json}`, LEGACY_UUID_NAMESPACE);
 
-    const fields = fieldsSchema.safeParse(storedEntry).data ?? fieldsSchema.parse({});
+    const dateText = readText(storedEntry, "date").trim();
     return {
       placeId,
-      photoId: createUuidV5("photo", placeId),
-      coordinate: parseCoordinate(fields.lat, fields.lng),
-      name: fields.name.trim(),
-      note: fields.note,
-      category: fields.category.trim(),
-      photoUri: fields.photoUri.trim(),
-      date: parseDate(fields.date.trim()),
-      dateText: fields.date.trim(),
+      coordinate: parseCoordinate(readText(storedEntry, "lat"), readText(storedEntry, "lng")),
+      name: readText(storedEntry, "name").trim(),
+      note: readText(storedEntry, "note"),
+      category: readText(storedEntry, "category").trim(),
+      photoUri: readText(storedEntry, "photoUri").trim(),
+      date: parseDate(dateText),
+      dateText,
     };
   };
+}
+
+export function deriveLegacyPhotoId(placeId: string): string {
+  return createUuidV5("photo", placeId);
+}
+
+export function deriveLegacyListId(normalizedName: string): string {
+  return createUuidV5(`list:${normalizedName}`, LEGACY_UUID_NAMESPACE);
+}
+
+/** Returns "" unless the field is a string or a number. `storedEntry` can be any JSON value. */
+function readText(storedEntry: unknown, field: string): string {
+  const value: unknown = Object(storedEntry)[field];
+  const isText = typeof value === "string" || typeof value === "number";
+  return isText ? removeUnstorableCharacters(String(value)) : "";
 }
 
 function parseCoordinate(latitudeText: string, longitudeText: string): Coordinate | null {

@@ -1,5 +1,3 @@
-import { v5 as createUuidV5 } from "uuid";
-
 import type { Journal } from "@/db/createJournal";
 import { MAX_LIST_NAME_LENGTH } from "@/db/records";
 import { EPOCH_TIMESTAMP } from "@/db/timestamps";
@@ -7,7 +5,7 @@ import { EPOCH_TIMESTAMP } from "@/db/timestamps";
 import { normalizeListName } from "../lists/listFormSchema";
 import { pickListColor } from "../lists/pickListColor";
 import { splitAtCodePoint } from "./convertLegacyText";
-import { LEGACY_UUID_NAMESPACE } from "./readLegacyStore";
+import { deriveLegacyListId } from "./readLegacyStore";
 
 /** Returns the `listIds` for `category`, and creates its list unless one has or had that name. */
 export function resolveLegacyList(journal: Journal, category: string): string[] {
@@ -15,7 +13,7 @@ export function resolveLegacyList(journal: Journal, category: string): string[] 
   if (name === "") return [];
 
   const normalizedName = normalizeListName(name);
-  const id = createUuidV5(`list:${normalizedName}`, LEGACY_UUID_NAMESPACE);
+  const id = deriveLegacyListId(normalizedName);
   const lists = journal.lists.findAll();
   const liveLists = lists.filter((list) => list.deletedAt === null);
   const existingList =
