@@ -4,19 +4,7 @@ import {
   type PickedDocument,
 } from "@/services/DocumentExchange";
 
-export type DocumentFault = "storageFull" | "stall" | null;
-
-let fault: DocumentFault = null;
-
-/** Makes later writes and reads fail, or never finish. */
-export function setDocumentFault(nextFault: DocumentFault): void {
-  fault = nextFault;
-}
-
-async function applyFault(): Promise<void> {
-  if (fault === "storageFull") throw new Error("ENOSPC (No space left on device)");
-  while (fault === "stall") await new Promise((resolve) => setTimeout(resolve, 100));
-}
+import { applyStorageFault } from "./storageFault";
 
 function toPickedDocument(file: File): PickedDocument {
   return {
@@ -25,7 +13,7 @@ function toPickedDocument(file: File): PickedDocument {
       for (let offset = 0; offset < file.size; offset += READ_CHUNK_BYTE_COUNT) {
         const slice = file.slice(offset, offset + READ_CHUNK_BYTE_COUNT);
         await handleChunk(new Uint8Array(await slice.arrayBuffer()));
-        await applyFault();
+        await applyStorageFault();
       }
     },
     release() {},
@@ -37,7 +25,7 @@ export const browserDocumentExchange: DocumentExchange = {
   async write(fileName, writeContent) {
     const parts: string[] = [];
     await writeContent((text) => void parts.push(text));
-    await applyFault();
+    await applyStorageFault();
     const blob = new Blob(parts);
     return {
       fileName,

@@ -1,6 +1,9 @@
+import { fromByteArray, toByteArray } from "base64-js";
 import { createStore, del, entries, set } from "idb-keyval";
 
 import type { FileStore } from "@/services/FileStore";
+
+import { applyStorageFault } from "./storageFault";
 
 export const FILE_DATABASE = createStore("roamink-files", "files");
 
@@ -16,8 +19,17 @@ export async function loadBrowserFileStore(): Promise<FileStore> {
   }
 
   async function writeBlob(path: string, blob: Blob): Promise<void> {
+    await applyStorageFault();
     await set(path, blob, FILE_DATABASE);
     blobs.set(path, blob);
+  }
+
+  async function readBytes(path: string): Promise<Uint8Array> {
+    return new Uint8Array(await getBlob(path).arrayBuffer());
+  }
+
+  function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return writeBlob(path, new Blob([new Uint8Array(bytes)]));
   }
 
   function remove(path: string): void {
@@ -33,8 +45,10 @@ export async function loadBrowserFileStore(): Promise<FileStore> {
       return url;
     },
     exists: (path) => blobs.has(path),
-    readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
-    writeBytes: (path, bytes) => writeBlob(path, new Blob([new Uint8Array(bytes)])),
+    readBytes,
+    readBase64: async (path) => fromByteArray(await readBytes(path)),
+    writeBytes,
+    writeBase64: (path, base64) => writeBytes(path, toByteArray(base64)),
     copyFromUri: async (sourceUri, path) => writeBlob(path, await (await fetch(sourceUri)).blob()),
     async move(sourcePath, path) {
       await writeBlob(path, getBlob(sourcePath));

@@ -1,7 +1,7 @@
-import { setDocumentFault, type DocumentFault } from "../browser/browserDocumentExchange";
+import { setStorageFault, type StorageFault } from "../browser/storageFault";
 import type { DevCommands } from "./DevCommand";
 
 export const DOCUMENT_COMMANDS: DevCommands = {
-  /** Takes a `DocumentFault` for exports, backups and restores. */
-  setDocumentFault: { run: (_runtime, fault) => setDocumentFault(fault as DocumentFault) },
+  /** Takes a `StorageFault` for exports, backups, restores and photo files. */
+  setStorageFault: { run: (_runtime, fault) => setStorageFault(fault as StorageFault) },
 };

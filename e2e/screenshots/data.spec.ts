@@ -1,13 +1,11 @@
 import type { Page, Route } from "@playwright/test";
 
+import backupFixture from "../../test/fixtures/backup-v1.json";
 import { captureScreenshot } from "../support/captureScreenshot";
 import { chooseBackup, launchWithLegacyStore, shareDocument } from "../support/documents";
+import { pressButton } from "../support/pressButton";
 import { openApp, runDevCommand } from "../support/preview";
 import { expect, test } from "../support/test";
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 async function captureState(page: Page, text: string, name: string): Promise<void> {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -26,13 +24,13 @@ test("export", async ({ page }) => {
   await page.getByRole("radio", { name: "GPX" }).click();
   await captureState(page, "Export GPX", "export");
 
-  await runDevCommand(page, "setDocumentFault", "storageFull");
+  await runDevCommand(page, "setStorageFault", "storageFull");
   await pressButton(page, "Export GPX");
   await captureState(page, "enough space", "export-failure");
-  await runDevCommand(page, "setDocumentFault", "stall");
+  await runDevCommand(page, "setStorageFault", "stall");
   await pressButton(page, "Retry");
   await captureState(page, "Preparing your export", "export-progress");
-  await runDevCommand(page, "setDocumentFault", null);
+  await runDevCommand(page, "setStorageFault", null);
   await captureState(page, "Your export is ready", "export-ready");
 });
 
@@ -42,17 +40,17 @@ test("backup", async ({ page }) => {
   await runDevCommand(page, "loadSampleJournal");
   await captureState(page, "countries ·", "backup");
 
-  await runDevCommand(page, "setDocumentFault", "storageFull");
+  await runDevCommand(page, "setStorageFault", "storageFull");
   await pressButton(page, "Create backup");
   await captureState(page, "enough space", "backup-failure");
   await runDevCommand(page, "createPlaces", [{ photoId: crypto.randomUUID() }]);
-  await runDevCommand(page, "setDocumentFault", "stall");
+  await runDevCommand(page, "setStorageFault", "stall");
   await pressButton(page, "Cancel");
   await pressButton(page, "Create backup");
   await captureState(page, "Back up anyway", "backup-missing-photos");
   await pressButton(page, "Back up anyway");
   await captureState(page, "Making your backup", "backup-progress");
-  await runDevCommand(page, "setDocumentFault", null);
+  await runDevCommand(page, "setStorageFault", null);
   await captureState(page, "Your backup is ready", "backup-ready");
 });
 
@@ -77,14 +75,19 @@ test("restore", async ({ page }) => {
 
   const backup = JSON.parse(text);
   for (const place of backup.places.slice(0, 12)) place.id = crypto.randomUUID();
-  await runDevCommand(page, "setDocumentFault", "stall");
+  // The fault stalls the restore only at a thumbnail that the phone does not have yet.
+  backup.photos.at(-1).id = crypto.randomUUID();
+  await runDevCommand(page, "setStorageFault", "stall");
   await chooseBackup(page, JSON.stringify(backup));
   await captureState(page, "Checking your backup", "restore-progress");
-  await runDevCommand(page, "setDocumentFault", null);
+  await runDevCommand(page, "setStorageFault", null);
   await captureState(page, "Ready to restore", "restore-preview");
   await pressButton(page, "Restore");
   await captureState(page, "Replace duplicates?", "restore-duplicates");
+  await runDevCommand(page, "setStorageFault", "stall");
   await pressButton(page, "Keep mine");
+  await captureState(page, "Restoring your journal", "restore-merging");
+  await runDevCommand(page, "setStorageFault", null);
   await captureState(page, "Backup restored", "restore-done");
 });
 
@@ -96,6 +99,12 @@ test("migration", async ({ page }) => {
 
   await launchWithLegacyStore(page, "[{");
   await captureState(page, "Couldn’t bring your places over", "migration-failure");
+
+  const photoUri = `data:image/jpeg;base64,${backupFixture.photos[0]?.thumbnail}`;
+  await runDevCommand(page, "setLegacyStore", JSON.stringify([{ lat: 1, lng: 1, photoUri }]));
+  await runDevCommand(page, "setStorageFault", "storageFull");
+  await pressButton(page, "Retry");
+  await captureState(page, "enough space", "migration-storage-full");
 
   // A photo whose request is not answered holds the migration at its entry.
   const heldRoute = new Promise<Route>((resolve) => void page.route("**/legacy.jpg", resolve));

@@ -4,8 +4,10 @@ export interface FileStore {
   getUri(path: string): string;
   exists(path: string): boolean;
   readBytes(path: string): Promise<Uint8Array>;
-  /** Creates missing directories and replaces an existing file, as do `copyFromUri` and `move`. */
+  readBase64(path: string): Promise<string>;
+  /** Creates missing directories and replaces an existing file, as do the next three methods. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  writeBase64(path: string, base64: string): Promise<void>;
   copyFromUri(sourceUri: string, path: string): Promise<void>;
   move(sourcePath: string, path: string): Promise<void>;
   /** Does nothing when the file is absent. */

@@ -37,7 +37,9 @@ export function createMemoryFileStore(): MemoryFileStore {
     getUri: (path) => `file:///documents/${path}`,
     exists: (path) => files.has(path),
     readBytes: async (path) => getBytes(files, path),
+    readBase64: async (path) => Buffer.from(getBytes(files, path)).toString("base64"),
     writeBytes,
+    writeBase64: (path, base64) => writeBytes(path, Uint8Array.from(Buffer.from(base64, "base64"))),
     copyFromUri: async (sourceUri, path) => writeBytes(path, getBytes(externalFiles, sourceUri)),
     async move(sourcePath, path) {
       files.set(path, getBytes(files, sourcePath));

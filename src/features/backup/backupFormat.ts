@@ -1,17 +1,15 @@
 import { z } from "zod";
 
 import { BUILT_IN_LISTS } from "@/db/builtInLists";
-import type { List, Place } from "@/db/records";
+import { MAX_LIST_NAME_LENGTH, MAX_TITLE_LENGTH, type List, type Place } from "@/db/records";
 import { placesTable } from "@/db/schema";
 import { toTimestamp } from "@/db/timestamps";
 import { countCodePoints, removeUnstorableCharacters } from "@/lib/text";
 
-import { listNameSchema } from "../lists/listFormSchema";
 import {
   latitudeSchema,
   longitudeSchema,
   notesSchema,
-  titleSchema,
   visitDateSchema,
 } from "../places/placeFieldSchemas";
 import { BackupError } from "./BackupError";
@@ -20,7 +18,7 @@ export const BACKUP_FORMAT_NAME = "roamink-backup";
 export const BACKUP_VERSION = 1;
 
 export const MAX_BACKUP_BYTE_COUNT = 4_000_000_000;
-export const MAX_RECORD_BYTE_COUNT = 3_000_000;
+export const MAX_RECORD_LENGTH = 3_000_000;
 export const MAX_RECORD_COUNTS = { lists: 10_000, places: 100_000, photos: 100_000 };
 
 export type RecordCounts = typeof MAX_RECORD_COUNTS;
@@ -43,6 +41,7 @@ export const timestampSchema = z
   .pipe(z.iso.datetime({ offset: true }))
   .transform((text) => toTimestamp(Date.parse(text)));
 
+/** Unlike the forms' schemas it does not trim, because the journal holds whatever the server accepts. */
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
@@ -60,7 +59,7 @@ export const countsSchema: z.ZodType<RecordCounts> = z.object({
 export const backupListSchema: z.ZodType<List> = z
   .object({
     id: idSchema,
-    name: listNameSchema,
+    name: createTextSchema(MAX_LIST_NAME_LENGTH).min(1),
     color: z.string().regex(/^#[0-9a-f]{6}$/i),
     sortOrder: z.int32(),
     updatedAt: timestampSchema,
@@ -70,7 +69,7 @@ export const backupListSchema: z.ZodType<List> = z
 
 export const backupPlaceSchema: z.ZodType<Place> = z.object({
   id: idSchema,
-  title: titleSchema,
+  title: createTextSchema(MAX_TITLE_LENGTH).min(1),
   latitude: latitudeSchema,
   longitude: longitudeSchema,
   address: createTextSchema(MAX_ADDRESS_LENGTH).nullable(),

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
+import type { PlaceChanges } from "@/db/createPlaceRepository";
 
 import {
   createDegreesArbitrary,
@@ -15,6 +16,7 @@ import {
   createPhotoPlace,
   ignoreProgress,
   readJournalSnapshot,
+  restoreText,
 } from "../../../test/documents";
 import { buildPlaceFields } from "../../../test/factories";
 import { createPickedDocument } from "../../../test/fakes/createFakeDocumentExchange";
@@ -24,8 +26,7 @@ import { restoreBackup } from "./restoreBackup";
 
 const placeArbitrary = fc.record({
   title: titleArbitrary,
-  // A restore drops a byte order mark at the very start of the notes.
-  notes: notesArbitrary.filter((notes) => !notes.startsWith("\uFEFF")),
+  notes: notesArbitrary,
   latitude: createDegreesArbitrary(90),
   longitude: createDegreesArbitrary(180),
   city: fc.option(titleArbitrary),
@@ -59,6 +60,25 @@ it("gives an equal journal after a restore, however the file is split into chunk
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
+it.each<[string, PlaceChanges]>([
+  ["notes that start with U+FEFF", { notes: "\uFEFFnotes" }],
+  ["notes that look like the end of a record", { notes: '\\"}],\\' }],
+  ["a blank title, which the server accepts", { title: " " }],
+  ["a title with surrounding spaces", { title: " Rio " }],
+])("restores %s exactly", async (_name, fields) => {
+  const [source, target] = await Promise.all([createTestRuntime(), createTestRuntime()]);
+  const place = source.journal.places.create(buildPlaceFields(fields));
+  await restoreText(target, await createBackupText(source));
+  expect(target.journal.places.findById(place.id)).toEqual(place);
+});
+
+it("restores a blank list name, which the server accepts", async () => {
+  const [source, target] = await Promise.all([createTestRuntime(), createTestRuntime()]);
+  const list = source.journal.lists.create({ name: " ", color: "#A8730A" });
+  await restoreText(target, await createBackupText(source));
+  expect(target.journal.lists.findLive()).toContainEqual(list);
+});
+
 it("holds no asset id and no file path", async () => {
   const runtime = await createTestRuntime();
   await createPhotoPlace(runtime, { libraryAssetId: "asset-1", copiedPath: "photos/originals/a" });
@@ -83,12 +103,12 @@ it("writes each thumbnail before it reads the next", async () => {
   const runtime = await createTestRuntime();
   await createPhotoPlace(runtime);
   await createPhotoPlace(runtime);
-  const readBytes = jest.spyOn(runtime.services.files, "readBytes");
+  const readBase64 = jest.spyOn(runtime.services.files, "readBase64");
   const readCounts: number[] = [];
 
   await backupSource.write(
     runtime,
-    (text) => text.includes("thumbnail") && readCounts.push(readBytes.mock.calls.length),
+    (text) => text.includes("thumbnail") && readCounts.push(readBase64.mock.calls.length),
     ignoreProgress,
   );
 

@@ -1,5 +1,3 @@
-import { fromByteArray } from "base64-js";
-
 import { findLivePlaces } from "@/db/findLivePlaces";
 import { findPhotosInUse } from "@/db/photoQueries";
 import type { PhotoRef } from "@/db/records";
@@ -67,9 +65,8 @@ async function writeBackup(
 /** Leaves out `libraryAssetId` and the file paths, which belong to this device. */
 async function toBackupPhoto(files: FileStore, photo: PhotoRef): Promise<BackupPhoto> {
   const { id, takenAt, latitude, longitude, thumbnailPath } = photo;
-  const bytes = hasThumbnail(files, photo) ? await files.readBytes(thumbnailPath) : null;
-  const thumbnail = bytes?.length ? fromByteArray(bytes) : null;
-  return { id, takenAt, latitude, longitude, thumbnail };
+  const base64 = hasThumbnail(files, photo) ? await files.readBase64(thumbnailPath) : "";
+  return { id, takenAt, latitude, longitude, thumbnail: base64 || null };
 }
 
 function limitByteCount(writeText: WriteText): WriteText {

@@ -1,3 +1,5 @@
+import type { PickedDocument } from "@/services/DocumentExchange";
+
 import { createTestRuntime } from "../../../test/createTestRuntime";
 import {
   createBackupText,
@@ -8,8 +10,9 @@ import {
   writeToText,
 } from "../../../test/documents";
 import { createPickedDocument } from "../../../test/fakes/createFakeDocumentExchange";
+import { describeFailure } from "../documents/describeFailure";
 import { createExportSource } from "../export/createExportSource";
-import { MAX_BACKUP_BYTE_COUNT, MAX_RECORD_BYTE_COUNT } from "./backupFormat";
+import { MAX_BACKUP_BYTE_COUNT, MAX_RECORD_LENGTH } from "./backupFormat";
 import { readBackup } from "./readBackup";
 
 let backupText: string;
@@ -96,15 +99,55 @@ it.each<[string, (backup: any) => unknown]>([
   ["a deleted place", ({ places }) => (places[0].deletedAt = places[0].updatedAt)],
   ["a repeated id", ({ places }) => (places[0].id = places[1].id)],
   ["a missing record", ({ places }) => places.pop()],
-  ["an empty list name", ({ lists }) => (lists[0].name = " ")],
+  ["an empty list name", ({ lists }) => (lists[0].name = "")],
   ["a thumbnail that is not base64", ({ photos }) => (photos[1].thumbnail = "????")],
   [
     "a record past the size limit",
-    ({ photos }) => (photos[1].thumbnail = "A".repeat(2 * MAX_RECORD_BYTE_COUNT)),
+    ({ photos }) => (photos[1].thumbnail = "A".repeat(2 * MAX_RECORD_LENGTH)),
   ],
 ])("refuses a backup with %s as damaged", (_name, edit) =>
   expectRefusal(editBackup(edit), "damaged"),
 );
+
+it.each<[string, (text: string) => string]>([
+  ["a lost quote", (text) => text.replace('"title"', 'title"')],
+  ["a lost brace", (text) => text.replace("null},", "null,")],
+  ["a lost comma", (text) => text.replace("null},", "null}")],
+  ["a trailing comma", (text) => text.replace("}\n],", "},\n],")],
+  ["text after an array", (text) => text.replace("\n],", "\n]x,")],
+])("refuses a backup with %s as damaged", (_name, edit) =>
+  expectRefusal(edit(backupText), "damaged"),
+);
+
+it.each<[string, () => string]>([
+  [
+    "the position of place 2, “Rio”.",
+    () => editBackup(({ places }) => Object.assign(places[1], { title: "Rio", latitude: 91 })),
+  ],
+  ["the title of place 1.", () => editBackup(({ places }) => (places[0].title = 7))],
+  ["the colour of list 2, “Nature”.", () => editBackup(({ lists }) => (lists[1].color = "red"))],
+  ["the picture of photo 2.", () => editBackup(({ photos }) => (photos[1].thumbnail = "?"))],
+  ["damaged at place 1.", () => backupText.replace('"latitude":', '"latitude":x')],
+])("tells the user about %s", async (expectedText, createText) => {
+  const runtime = await createTestRuntime();
+  const error = await restoreText(runtime, createText()).catch((error) => error);
+  expect(describeFailure(runtime.services.files, error)).toContain(expectedText);
+});
+
+it("ignores unknown keys", async () => {
+  const text = editBackup((backup) => Object.assign(backup, { a: [[], {}], b: [], c: { d: [1] } }));
+  expect(await restoreOnNewPhone(text)).toEqual(await restoreOnNewPhone(backupText));
+});
+
+it("refuses a file that is not UTF-8 as not a backup", async () => {
+  const jpegStart = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0);
+  const read: PickedDocument["read"] = (handleChunk) => handleChunk(jpegStart);
+  const document = { byteCount: jpegStart.length, read, release() {} };
+
+  const reading = readBackup(await createTestRuntime(), document, ignoreProgress);
+
+  await expect(reading).rejects.toMatchObject({ reason: "notBackup" });
+});
 
 it("refuses text after the end of a backup", () => expectRefusal(`${backupText}{}`, "damaged"));
 

@@ -1,4 +1,3 @@
-import { toByteArray } from "base64-js";
 import { z } from "zod";
 
 import type { List, Place } from "@/db/records";
@@ -91,7 +90,7 @@ async function addEntry(runtime: Runtime, draft: BackupDraft, entry: BackupEntry
       break;
     case "photos": {
       const { thumbnail, ...photo } = parseEntry(backupPhotoSchema, entry);
-      const stagedPath = thumbnail && (await stageThumbnail(runtime, toByteArray(thumbnail)));
+      const stagedPath = thumbnail && (await stageThumbnail(runtime, thumbnail));
       draft.photos.push({ ...photo, stagedPath });
       break;
     }
@@ -109,10 +108,11 @@ function assertFormatName(formatName: unknown): void {
   throw new BackupError(reason, `format is not "${BACKUP_FORMAT_NAME}"`);
 }
 
-function parseEntry<Value>(schema: z.ZodType<Value>, { key, value }: BackupEntry): Value {
-  const result = schema.safeParse(value);
-  if (!result.success) throw new BackupError("damaged", `${key}: ${z.prettifyError(result.error)}`);
-  return result.data;
+function parseEntry<Value>(schema: z.ZodType<Value>, entry: BackupEntry): Value {
+  const { success, data, error } = schema.safeParse(entry.value);
+  if (success) return data;
+  const location = { ...entry, field: error.issues[0]?.path[0] };
+  throw new BackupError("damaged", `${entry.key}: ${z.prettifyError(error)}`, location);
 }
 
 function completeBackup(draft: BackupDraft): Backup {

@@ -11,10 +11,10 @@ export interface StagedPhoto extends Omit<BackupPhoto, "thumbnail"> {
   stagedPath: string | null;
 }
 
-export async function stageThumbnail({ services }: Runtime, bytes: Uint8Array): Promise<string> {
+export async function stageThumbnail({ services }: Runtime, base64: string): Promise<string> {
   const path = `${STAGING_DIRECTORY}/${services.random.createUuid()}`;
   try {
-    await services.files.writeBytes(path, bytes);
+    await services.files.writeBase64(path, base64);
   } catch (error) {
     services.files.remove(path);
     throw error;

@@ -1,29 +1,22 @@
-import { JSONParser } from "@streamparser/json";
-
 import type { ReportProgress } from "@/lib/ReportProgress";
 import type { PickedDocument } from "@/services/DocumentExchange";
 
 import { BackupError } from "./BackupError";
 import {
   assertWithinLimit,
+  BACKUP_FORMAT_NAME,
   MAX_BACKUP_BYTE_COUNT,
-  MAX_RECORD_BYTE_COUNT,
-  RECORD_KINDS,
+  MAX_RECORD_LENGTH,
 } from "./backupFormat";
+import { createJsonSplitter, type JsonPosition } from "./createJsonSplitter";
+import { createUtf8Decoder } from "./createUtf8Decoder";
 
-/** A header field, or one element of a record array, with its top-level key. */
-export interface BackupEntry {
-  key: string;
+/** A header value, or one element of a record array, with its top-level key. */
+export interface BackupEntry extends JsonPosition {
   value: unknown;
 }
 
-const PATHS = [
-  ...["format", "version", "createdAt", "counts"].map((key) => `$.${key}`),
-  ...RECORD_KINDS.map((kind) => `$.${kind}.*`),
-];
-
-// Without a buffer the parser decodes a string in pieces, and drops a U+FEFF that starts a piece.
-const STRING_BUFFER_BYTE_COUNT = 64 * 1024;
+const BACKUP_END_PATTERN = /\]\s*\}\s*$/;
 
 /** Parses `document` a chunk at a time, and holds no entry after `handleEntry` has resolved. */
 export async function streamBackupEntries(
@@ -33,36 +26,42 @@ export async function streamBackupEntries(
 ): Promise<void> {
   assertWithinLimit("byteCount", document.byteCount, MAX_BACKUP_BYTE_COUNT);
 
-  const parser = new JSONParser({
-    paths: PATHS,
-    keepStack: false,
-    stringBufferSize: STRING_BUFFER_BYTE_COUNT,
-  });
-  const entries: BackupEntry[] = [];
-  let syntaxError: Error | undefined;
-  parser.onValue = ({ key, value, stack }) => {
-    entries.push({ key: String(stack[1]?.key ?? key), value });
-  };
-  parser.onError = (error) => {
-    syntaxError ??= error;
-  };
-
+  const decodeChunk = createUtf8Decoder();
+  const splitter = createJsonSplitter();
   let readByteCount = 0;
-  let bufferedByteCount = 0;
-  await document.read(async (chunk) => {
-    parser.write(chunk);
-    readByteCount += chunk.length;
-    bufferedByteCount = entries.length > 0 ? 0 : bufferedByteCount + chunk.length;
-    for (const entry of entries.splice(0)) await handleEntry(entry);
 
-    if (syntaxError) throw new BackupError("damaged", syntaxError.message);
-    if (bufferedByteCount > MAX_RECORD_BYTE_COUNT) {
-      throw new BackupError("damaged", `No record ends within ${MAX_RECORD_BYTE_COUNT} bytes`);
+  function createDamageError(message: string): BackupError {
+    const { key, elementIndex } = splitter.getPendingFragment();
+    return new BackupError("damaged", message, { key, elementIndex });
+  }
+
+  await document.read(async (chunk) => {
+    try {
+      for (const { json, ...position } of splitter.split(decodeChunk(chunk))) {
+        await handleEntry({ ...position, value: JSON.parse(json) });
+      }
+    } catch (error) {
+      if (error instanceof URIError) {
+        throw new BackupError("damaged", `Invalid UTF-8 after byte ${readByteCount}`);
+      }
+      throw error instanceof SyntaxError ? createDamageError(error.message) : error;
     }
+    if (splitter.getPendingFragment().json.length > MAX_RECORD_LENGTH) {
+      throw createDamageError(`No record ends within ${MAX_RECORD_LENGTH} characters`);
+    }
+    readByteCount += chunk.length;
     await reportProgress(readByteCount, document.byteCount);
   });
 
-  if (!parser.isEnded) {
-    throw new BackupError("truncated", `The JSON text is incomplete at byte ${readByteCount}`);
+  if (splitter.hasEnded()) return;
+  const { key, elementIndex, json } = splitter.getPendingFragment();
+  // The format name still identifies the file when the cut removed the comma after it.
+  if (json.trim() === JSON.stringify(BACKUP_FORMAT_NAME)) {
+    await handleEntry({ key, elementIndex, value: BACKUP_FORMAT_NAME });
   }
+  // After a lost quote or bracket, the rest of a complete file is one unfinished record.
+  if (BACKUP_END_PATTERN.test(json)) {
+    throw createDamageError("A quote or bracket is unbalanced");
+  }
+  throw new BackupError("truncated", `The JSON text is incomplete at byte ${readByteCount}`);
 }

@@ -17,6 +17,18 @@ test("writes into directories that do not exist yet", async () => {
   expect(await deviceFileStore.readBytes("photos/thumbnails/a.jpg")).toEqual(BYTES);
 });
 
+test("reads a file as base64", async () => {
+  await deviceFileStore.writeBytes("photos/a.jpg", BYTES);
+
+  expect(await deviceFileStore.readBase64("photos/a.jpg")).toBe("AQID");
+});
+
+test("writes the bytes that base64 encodes", async () => {
+  await deviceFileStore.writeBase64("photos/a.jpg", "AQID");
+
+  expect([...(await deviceFileStore.readBytes("photos/a.jpg"))]).toEqual([...BYTES]);
+});
+
 test("resolves a path against the current document directory", () => {
   expect(deviceFileStore.getUri("photos/a.jpg")).toBe(`${Paths.document.uri}photos/a.jpg`);
 });

@@ -16,7 +16,10 @@ export const deviceFileStore: FileStore = {
   getUri: (path) => resolveFile(path).uri,
   exists: (path) => resolveFile(path).exists,
   readBytes: (path) => resolveFile(path).bytes(),
+  readBase64: (path) => resolveFile(path).base64(),
   writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
+  writeBase64: async (path, base64) =>
+    prepareDestination(path).write(base64, { encoding: "base64" }),
   copyFromUri: async (sourceUri, path) =>
     new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
   move: async (sourcePath, path) =>
