@@ -44,3 +44,10 @@ test("uses the EXIF time when the library has none", () => {
 test("returns null for a photo without any time", () => {
   expect(resolveTakenTime({ exifTime: null, creationTime: null, location: SANTIAGO })).toBeNull();
 });
+
+test.each([
+  { exifTime: "0000:01:01 00:00:00", creationTime: null },
+  { exifTime: null, creationTime: 1_700_000_000_000_000 },
+])("ignores a time that a backup and the server would refuse: %j", (sources) => {
+  expect(resolveTakenTime({ ...sources, location: AUCKLAND })).toBeNull();
+});

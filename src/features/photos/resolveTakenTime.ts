@@ -19,6 +19,8 @@ interface TakenTimeSources {
 
 const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 const DEGREES_PER_HOUR = 15;
+const MIN_TAKEN_TIME = Date.UTC(1800, 0);
+const MAX_TAKEN_TIME = Date.UTC(3000, 0);
 const localTimeSchema = z.iso.datetime({ local: true });
 
 /**
@@ -26,8 +28,9 @@ const localTimeSchema = z.iso.datetime({ local: true });
  * When they differ by more than any UTC offset, the user has corrected the date in the library.
  */
 export function resolveTakenTime(sources: TakenTimeSources): TakenTime | null {
-  const { exifTime, creationTime, location } = sources;
-  const localTime = parseExifTime(exifTime);
+  const { exifTime, location } = sources;
+  const creationTime = discardImplausibleTime(sources.creationTime);
+  const localTime = discardImplausibleTime(parseExifTime(exifTime));
   const estimatedOffset = estimateUtcOffset(location);
 
   if (creationTime === null) {
@@ -42,6 +45,11 @@ export function resolveTakenTime(sources: TakenTimeSources): TakenTime | null {
 function parseExifTime(exifTime: string | null): number | null {
   const isoTime = exifTime?.slice(0, 19).replace(/^(\d{4}):(\d{2}):(\d{2}) /, "$1-$2-$3T");
   return localTimeSchema.safeParse(isoTime).success ? Date.parse(`${isoTime}Z`) : null;
+}
+
+/** A zeroed EXIF date or a time in microseconds would give a year that RFC 3339 cannot express. */
+function discardImplausibleTime(time: number | null): number | null {
+  return time !== null && time >= MIN_TAKEN_TIME && time < MAX_TAKEN_TIME ? time : null;
 }
 
 function estimateUtcOffset(location: Coordinate | null): number {
