@@ -39,7 +39,9 @@ export function createAppConfig(readSetting: ReadSetting): ExpoConfig {
         "@react-native-community/datetimepicker",
         { android: { datePicker: { colorAccent: { light: "#0E6470", dark: "#5CC2CE" } } } },
       ],
-      ["expo-secure-store", { faceIDPermission: false }],
+      // The plugin's backup rules would leave the journal behind when the user changes phone.
+      // Without them the token is copied too, but only as ciphertext whose key stays on the phone.
+      ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
       [
         "expo-splash-screen",
         {
