@@ -18,10 +18,12 @@ export function StartupGate({
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
+    // Fast Refresh runs every effect again, and must not open the journal twice.
+    if (runtime) return;
     Promise.all([createRuntime(services), loadFonts(FONT_SOURCES)])
       .then(([startedRuntime]) => setRuntime(startedRuntime))
       .catch(() => setHasFailed(true));
-  }, [services, attemptCount]);
+  }, [services, runtime, attemptCount]);
 
   if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
   if (!hasFailed) return null;
