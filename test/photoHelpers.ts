@@ -41,7 +41,3 @@ export function listPhotoFiles({ services }: TestRuntime): string[] {
 export function readPhotos({ journal }: TestRuntime): PhotoRef[] {
   return journal.database.select().from(photosTable).all();
 }
-
-export function readPlaces({ journal, stores }: TestRuntime): Place[] {
-  return journal.places.findByIds([...stores.pins.getState().pins.keys()]);
-}

@@ -42,10 +42,6 @@ export async function dragPickerPin(translationX: number, translationY: number) 
   await advanceTimers(0);
 }
 
-export function readLivePlaces({ journal, stores }: TestRuntime) {
-  return journal.places.findByIds([...stores.pins.getState().pins.keys()]);
-}
-
 /** Kills the app and launches it again on the same phone. */
 export async function relaunchApp({ services }: TestRuntime, initialUrl?: string) {
   // The new runtime loads first, because a killed app runs no clean-up that could store anything.

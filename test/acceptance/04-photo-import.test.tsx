@@ -5,7 +5,7 @@ import { screen } from "@testing-library/react-native";
 import { createTestRuntime } from "../createTestRuntime";
 import { TOKYO } from "../factories";
 import { getPlaceMarkers } from "../mapQueries";
-import { readPlaces } from "../photoHelpers";
+import { readLivePlaces } from "../readLivePlaces";
 import { pressButton } from "../pressButton";
 import { renderApp } from "../renderApp";
 
@@ -39,7 +39,7 @@ test("the photo without GPS shows as No location and cannot be selected", async 
 test("the two photos with GPS become places with their dates and cities", async () => {
   const runtime = await importAllPhotos();
 
-  const places = readPlaces(runtime).map(({ visitedAt, title }) => `${visitedAt} ${title}`);
+  const places = readLivePlaces(runtime).map(({ visitedAt, title }) => `${visitedAt} ${title}`);
   expect(places.sort()).toEqual(["2026-09-06 Tokyo", "2026-09-14 Paris"]);
 });
 

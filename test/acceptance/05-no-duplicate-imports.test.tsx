@@ -3,7 +3,8 @@ import "../mockListLayout";
 import { screen } from "@testing-library/react-native";
 
 import { createTestRuntime } from "../createTestRuntime";
-import { fillLibrary, importLibrary, readPlaces } from "../photoHelpers";
+import { fillLibrary, importLibrary } from "../photoHelpers";
+import { readLivePlaces } from "../readLivePlaces";
 import { pressButton } from "../pressButton";
 import { renderApp } from "../renderApp";
 
@@ -27,5 +28,5 @@ test("importing them again shows 2 already added and creates no place", async ()
   await pressButton("Import 2 photos");
 
   expect(await screen.findByText("2 already added")).toBeOnTheScreen();
-  expect(readPlaces(runtime)).toHaveLength(2);
+  expect(readLivePlaces(runtime)).toHaveLength(2);
 });

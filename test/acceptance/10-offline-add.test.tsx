@@ -3,7 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { createTestRuntime, type TestRuntime } from "../createTestRuntime";
 import { PARIS_ADDRESS } from "../factories";
 import { getFilledCountryCodes } from "../mapQueries";
-import { dropPin, readLivePlaces, relaunchApp, savePlace } from "../placeSheetQueries";
+import { dropPin, relaunchApp, savePlace } from "../placeSheetQueries";
+import { readLivePlaces } from "../readLivePlaces";
 import { advanceTimers, renderApp } from "../renderApp";
 
 let runtime: TestRuntime;

@@ -8,7 +8,8 @@ import { GEOCODING_STALL_TIMEOUT_MS } from "@/features/photos/import/waitForCiti
 
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
 import { createPlaces } from "../../../test/factories";
-import { fillLibrary, readPlaces } from "../../../test/photoHelpers";
+import { fillLibrary } from "../../../test/photoHelpers";
+import { readLivePlaces } from "../../../test/readLivePlaces";
 import { pressButton } from "../../../test/pressButton";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
 
@@ -164,7 +165,7 @@ describe("the import", () => {
     await pressButton("Import 3 photos");
 
     await screen.findByText("3 places added");
-    expect(readPlaces(runtime)[0]?.listIds).toEqual([BUILT_IN_LIST_IDS.travel]);
+    expect(readLivePlaces(runtime)[0]?.listIds).toEqual([BUILT_IN_LIST_IDS.travel]);
   });
 
   test("imports a failed photo on retry", async () => {
@@ -219,7 +220,7 @@ describe("the import", () => {
     act(() => runtime.services.network.setOnline(true));
     await advanceTimers(0);
 
-    const titles = readPlaces(runtime).map(({ title }) => title);
+    const titles = readLivePlaces(runtime).map(({ title }) => title);
     expect(titles.sort()).toEqual(["Paris", "Paris", "Picnic"]);
   });
 });

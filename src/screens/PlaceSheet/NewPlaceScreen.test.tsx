@@ -12,9 +12,9 @@ import {
   failNextWrite,
   fillField,
   pickVisitDate,
-  readLivePlaces,
   savePlace,
 } from "../../../test/placeSheetQueries";
+import { readLivePlaces } from "../../../test/readLivePlaces";
 import { pressButton } from "../../../test/pressButton";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
 

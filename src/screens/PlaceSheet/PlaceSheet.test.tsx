@@ -14,10 +14,10 @@ import {
   dropPin,
   failNextWrite,
   fillField,
-  readLivePlaces,
   relaunchApp,
   savePlace,
 } from "../../../test/placeSheetQueries";
+import { readLivePlaces } from "../../../test/readLivePlaces";
 import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 

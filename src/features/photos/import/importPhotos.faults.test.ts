@@ -7,8 +7,8 @@ import {
   importLibrary,
   listPhotoFiles,
   readPhotos,
-  readPlaces,
 } from "../../../../test/photoHelpers";
+import { readLivePlaces } from "../../../../test/readLivePlaces";
 import { cleanUpPhotos } from "../cleanUpPhotos";
 import { ASSET_TIMEOUT_MS, COMMIT_BATCH_SIZE } from "./importPhotos";
 
@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 function countStoredItems(countedRuntime = runtime) {
   return {
-    places: readPlaces(countedRuntime).length,
+    places: readLivePlaces(countedRuntime).length,
     photos: readPhotos(countedRuntime).length,
     files: listPhotoFiles(countedRuntime).length,
   };
@@ -123,7 +123,11 @@ describe("a kill during the import", () => {
   ])("after %i files leaves %i complete places and nothing else", async (writeCount, count) => {
     const restartedRuntime = await killAndRestart(writeCount);
 
-    expect(countStoredItems(restartedRuntime)).toEqual({ places: count, photos: count, files: count });
+    expect(countStoredItems(restartedRuntime)).toEqual({
+      places: count,
+      photos: count,
+      files: count,
+    });
   });
 
   test("lets a second import add exactly the missing photos", async () => {
@@ -132,6 +136,6 @@ describe("a kill during the import", () => {
     const result = await importLibrary(restartedRuntime);
 
     expect(result.alreadyAddedCount).toBe(COMMIT_BATCH_SIZE);
-    expect(readPlaces(restartedRuntime)).toHaveLength(ASSET_COUNT);
+    expect(readLivePlaces(restartedRuntime)).toHaveLength(ASSET_COUNT);
   });
 });
