@@ -72,6 +72,12 @@ describe("search", () => {
     expect(await findTitles(places, { searchTerms: parseSearchTerms(text) })).toEqual(expected);
   });
 
+  test("requires the last word of a long text too", async () => {
+    const notes = Array.from({ length: 100 }, (_, index) => `word${index}`).join(" ");
+    const searchTerms = parseSearchTerms(`${notes} absent`);
+    expect(await findTitles([{ notes }], { searchTerms })).toEqual([]);
+  });
+
   test("accepts a pasted text of 2,000 words", async () => {
     const text = Array.from({ length: 2_000 }, (_, index) => `word${index}`).join(" ");
     expect(await findTitles(places, { searchTerms: parseSearchTerms(text) })).toEqual([]);

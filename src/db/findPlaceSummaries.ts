@@ -1,4 +1,4 @@
-import { and, desc, sql } from "drizzle-orm";
+import { and, desc, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "./Database";
 import { isInList } from "./isInList";
@@ -38,6 +38,16 @@ export interface PageOptions {
   after?: PlaceSummary;
 }
 
+/** One condition for each term would exceed SQLite's limit on the depth of an expression. */
+function containsAllTerms([firstTerm, ...otherTerms]: readonly string[]): SQL | undefined {
+  if (firstTerm === undefined) return undefined;
+  const { searchText } = placesTable;
+  // The first term rejects most rows without the slower subquery.
+  return sql`instr(${searchText}, ${firstTerm}) > 0 and not exists (
+    select 1 from json_each(${JSON.stringify(otherTerms)}) where instr(${searchText}, value) = 0
+  )`;
+}
+
 /** Returns one page of live places, latest visit first. Every filter is covered by `places_by_visit`. */
 export function findPlaceSummaries(
   database: Database,
@@ -49,7 +59,7 @@ export function findPlaceSummaries(
     filter.listId === undefined ? undefined : isInList(filter.listId),
     // The unary plus rules out `places_by_city`, with which SQLite would sort the whole country.
     filter.countryCode === undefined ? undefined : sql`+${countryCode} = ${filter.countryCode}`,
-    ...(filter.searchTerms ?? []).map((term) => sql`instr(${placesTable.searchText}, ${term}) > 0`),
+    containsAllTerms(filter.searchTerms ?? []),
     after &&
       sql`(${visitedAt}, ${createdAt}, ${id}) < (${after.visitedAt}, ${after.createdAt}, ${after.id})`,
   );
