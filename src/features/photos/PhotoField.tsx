@@ -15,17 +15,15 @@ import { RADII } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { discardPhoto } from "./discardPhoto";
-import { pickPhoto, type PhotoSuggestions } from "./pickPhoto";
+import { pickPhoto } from "./pickPhoto";
 
 interface PhotoFieldProps {
   value: PhotoRef | null;
-  onChange: (photo: PhotoRef | null, suggestions: PhotoSuggestions) => void;
+  onChange: (photo: PhotoRef | null) => void;
   /** True while a photo is being picked, when saving the form would leave it out. */
   onBusyChange?: (isBusy: boolean) => void;
   style?: StyleProp<ViewStyle>;
 }
-
-const NO_SUGGESTIONS: PhotoSuggestions = { visitDate: null, coordinate: null };
 
 export function PhotoField({
   value,
@@ -44,9 +42,9 @@ export function PhotoField({
     onBusyChange?.(isNowBusy);
   }
 
-  function replacePhoto(photo: PhotoRef | null, suggestions: PhotoSuggestions): void {
+  function replacePhoto(photo: PhotoRef | null): void {
     setErrorMessage(undefined);
-    onChange(photo, suggestions);
+    onChange(photo);
     discardPhoto(runtime, value);
   }
 
@@ -54,8 +52,8 @@ export function PhotoField({
     if (isBusy) return;
     updateBusy(true);
     try {
-      const result = await pickPhoto(runtime);
-      if (result) replacePhoto(result.photo, result.suggestions);
+      const photo = await pickPhoto(runtime);
+      if (photo) replacePhoto(photo);
     } catch (error) {
       const cause = isStorageFullError(files, error) ? "storageFull" : "unreadable";
       setErrorMessage(translate(`photos.field.${cause}`));
@@ -91,7 +89,7 @@ export function PhotoField({
             icon={X}
             label={translate("photos.field.remove")}
             isDisabled={isBusy}
-            onPress={() => replacePhoto(null, NO_SUGGESTIONS)}
+            onPress={() => replacePhoto(null)}
           />
         )
       }

@@ -3,9 +3,10 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useStore } from "zustand";
 
+import { getPhotoSuggestions } from "@/features/photos/getPhotoSuggestions";
 import { PhotoField } from "@/features/photos/PhotoField";
-import type { PhotoSuggestions } from "@/features/photos/pickPhoto";
 import { formatLongDate } from "@/lib/calendarDate";
 import { isSameCoordinate } from "@/lib/coordinates";
 import { translate } from "@/locales/translate";
@@ -33,9 +34,11 @@ export function DateAndPhotoFields({
   const { field: visitedAt } = useController<PlaceValues, "visitedAt">({ name: "visitedAt" });
   const { field: coordinate } = useController<PlaceValues, "coordinate">({ name: "coordinate" });
   const { field: photo } = useController<PlaceValues, "photo">({ name: "photo" });
-  const [photoSuggestions, setPhotoSuggestions] = useState<PhotoSuggestions>();
+  const savedPhotoId = useStore(stores.draft, ({ draft }) => draft?.initialValues.photo?.id);
   const [previousDate] = useState(isNewPlace ? stores.draft.getState().previousVisitDate : null);
 
+  const pickedPhoto = photo.value?.id === savedPhotoId ? null : photo.value;
+  const photoSuggestions = pickedPhoto && getPhotoSuggestions(pickedPhoto);
   const offeredDate = photoSuggestions?.visitDate ?? previousDate;
   const offeredDateKey = photoSuggestions?.visitDate ? "photoDate" : "previousDate";
   const offeredCoordinate = photoSuggestions?.coordinate;
@@ -47,10 +50,7 @@ export function DateAndPhotoFields({
         <VisitDateField value={visitedAt.value} onChange={visitedAt.onChange} style={fieldStyle} />
         <PhotoField
           value={photo.value}
-          onChange={(pickedPhoto, suggestions) => {
-            photo.onChange(pickedPhoto);
-            setPhotoSuggestions(suggestions);
-          }}
+          onChange={photo.onChange}
           onBusyChange={onPhotoLoadingChange}
           style={fieldStyle}
         />

@@ -193,6 +193,15 @@ describe("a new place", () => {
 
     expect(readLivePlaces(runtime)).toMatchObject([{ visitedAt: "2023-12-30", ...TOKYO }]);
   });
+
+  it("offers the picked photo's date and location again after Undo", async () => {
+    await pressButton("Add photo");
+    await savePlace("Ramen");
+
+    await pressButton("Undo");
+
+    expect(screen.getAllByRole("button", { name: /^Use photo’s/ })).toHaveLength(2);
+  });
 });
 
 describe("Android's back button", () => {

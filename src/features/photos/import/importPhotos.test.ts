@@ -65,7 +65,7 @@ test("skips a photo that was attached in the place sheet on another phone", asyn
   const creationTime = Date.parse("2026-07-01T10:00:00Z");
   photoLibrary.setAssets([{ creationTime, exifTime: "2026:07:01 12:00:00" }]);
   photoLibrary.configure({ pickedAssetId: "asset-1" });
-  const { photo } = await pickPhoto(runtime);
+  const photo = await pickPhoto(runtime);
   runtime.journal.photos.write([{ ...photo, libraryAssetId: null }]);
   createPlaces(runtime.journal, 1, { photoId: photo.id });
 
