@@ -24,6 +24,19 @@ test("imports a month of photos as places, and never twice", async ({ page }) =>
   await expect(page.getByText("5 already added")).toBeVisible();
 });
 
+test("shows the chip of a target list that the map's filter preselects", async ({ page }) => {
+  await openApp(page);
+  await runDevCommand(page, "grantPhotoAccess");
+  await page.getByRole("radio", { name: "Restaurants" }).click();
+
+  await page.getByRole("button", { name: "Import photos" }).click();
+
+  await page.getByText("Add to").waitFor();
+  await expect(page.getByRole("radio", { name: "Restaurants" }).last()).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test("scrolls a library of 50,000 photos with a bounded number of cells", async ({ page }) => {
   await openApp(page);
   await runDevCommand(page, "grantPhotoAccess");

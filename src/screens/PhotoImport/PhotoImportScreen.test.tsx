@@ -8,7 +8,7 @@ import { GEOCODING_STALL_TIMEOUT_MS } from "@/features/photos/import/waitForCiti
 
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
 import { createPlaces } from "../../../test/factories";
-import { fillLibrary } from "../../../test/photoHelpers";
+import { createPhotoPlace, fillLibrary } from "../../../test/photoHelpers";
 import { readLivePlaces } from "../../../test/readLivePlaces";
 import { pressButton } from "../../../test/pressButton";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
@@ -166,6 +166,22 @@ describe("the import", () => {
 
     await screen.findByText("3 places added");
     expect(readLivePlaces(runtime)[0]?.listIds).toEqual([BUILT_IN_LIST_IDS.travel]);
+  });
+
+  test("withdraws the offer to undo an earlier deletion", async () => {
+    const { place } = await createPhotoPlace(runtime);
+    await renderApp({ runtime, initialUrl: `/place/${place.id}` });
+    await pressButton("More");
+    await pressButton("Delete place");
+    await pressButton("Delete place");
+    await act(async () => router.navigate("/import"));
+    await pressButton(SELECT_ALL);
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+
+    await pressButton(/^Import \d/);
+
+    await screen.findByText(/places? added/);
+    expect(screen.queryByRole("button", { name: "Undo" })).not.toBeOnTheScreen();
   });
 
   test("imports a failed photo on retry", async () => {

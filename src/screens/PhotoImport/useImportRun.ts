@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 
+import { useSnackbar } from "@/components/useSnackbar";
 import { importPhotos, type ImportResult } from "@/features/photos/import/importPhotos";
 import { waitForCities } from "@/features/photos/import/waitForCities";
 import { usePremiumGate } from "@/features/premium/usePremiumGate";
@@ -29,6 +30,7 @@ interface ImportRun {
 export function useImportRun(listId: string): ImportRun {
   const runtime = useRuntime();
   const gate = usePremiumGate();
+  const snackbar = useSnackbar();
   const [state, setState] = useState<ImportState>({ phase: "idle" });
   const controllerRef = useRef<AbortController>(null);
 
@@ -42,6 +44,8 @@ export function useImportRun(listId: string): ImportRun {
     const onProgress = (processedCount: number) =>
       setState({ phase: "importing", assets, processedCount });
 
+    // Undoing a deletion after the import could duplicate its photo or exceed the free limit.
+    snackbar.dismiss();
     onProgress(0);
     const result = await importPhotos(runtime, { assets, listIds: [listId], signal, onProgress });
 
