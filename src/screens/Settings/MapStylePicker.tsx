@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
+import { useIsNarrowLayout } from "@/components/useIsNarrowLayout";
 import { MAP_STYLES, type MapStyleName } from "@/features/map/mapStyles";
 import { useMapStyleName } from "@/features/map/useMapStyle";
 import { WorldMap } from "@/features/map/WorldMap";
@@ -14,6 +15,7 @@ import { translate } from "@/locales/translate";
 import { MAP_STYLE_NAMES } from "@/state/settingsSchema";
 import { useSetting } from "@/state/useSetting";
 import { createStyles } from "@/theme/createStyles";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 const PREVIEW_BOUNDS = { west: 2, south: 35, east: 22, north: 48 };
@@ -21,6 +23,7 @@ const PREVIEW_BOUNDS = { west: 2, south: 35, east: 22, north: 48 };
 export function MapStylePicker(): ReactElement {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const gate = usePremiumGate();
   const updateSettings = useUpdateSettings();
   const selectedStyle = useMapStyleName();
@@ -46,7 +49,7 @@ export function MapStylePicker(): ReactElement {
             aria-label={isLocked ? translate("settings.lockedMapStyle", { name }) : name}
             aria-checked={isSelected}
             onPress={() => selectStyle(mapStyle)}
-            style={styles.option}
+            style={[styles.option, isNarrow && styles.narrowOption]}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <WorldMap
@@ -67,6 +70,7 @@ export function MapStylePicker(): ReactElement {
               weight={isSelected ? "semibold" : "medium"}
               color={isSelected ? "accent" : "textMuted"}
               align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {name}
             </Text>
@@ -79,8 +83,8 @@ export function MapStylePicker(): ReactElement {
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   group: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, paddingHorizontal: 10 },
-  // Five share a row, and wrap when large text widens their names.
   option: { minWidth: "19.9%", gap: 2 },
+  narrowOption: { minWidth: "33.2%" },
   ring: { padding: 2, borderWidth: 2, borderColor: "transparent", borderRadius: radii.card },
   preview: { height: 50, borderRadius: radii.small },
   selectedRing: { borderColor: colors.accent },
