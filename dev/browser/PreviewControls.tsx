@@ -14,13 +14,24 @@ declare global {
 const STYLES = `
   .preview-controls { display: none; }
   @media (min-width: 900px) {
-    body { background: #e8e4dc; display: flex; align-items: center; justify-content: center; }
-    #root { flex: none; width: 390px; height: min(844px, 96vh); position: relative; }
-    .preview-controls {
-      position: fixed; inset: 16px 16px 16px auto; width: 220px; overflow-y: auto;
-      display: flex; flex-direction: column; gap: 4px; font: 13px sans-serif;
+    body { display: flex; align-items: center; justify-content: center; }
+    #root {
+      flex: none; width: 390px; height: min(844px, 96vh); position: relative; overflow: hidden;
+      border-radius: 24px; box-shadow: 0 0 0 1px #8886, 0 8px 40px #0003;
     }
-    .preview-controls button { padding: 6px 10px; text-align: left; }
+    .preview-controls {
+      position: fixed; inset: 16px 16px 16px auto; width: 200px; overflow-y: auto; padding: 12px;
+      display: flex; flex-direction: column; font: 13px system-ui, sans-serif;
+      border: 1px solid #8886; border-radius: 12px;
+      color-scheme: light dark; background: Canvas; color: CanvasText;
+    }
+    .preview-controls strong { padding: 4px 8px 8px; }
+    .preview-controls button {
+      padding: 5px 8px; border: 0; border-radius: 6px; background: none; color: inherit;
+      font: inherit; text-align: left; cursor: pointer;
+    }
+    .preview-controls button:hover { background: #8882; }
+    .preview-controls button:active { background: #8885; }
   }
 `;
 
