@@ -25,7 +25,7 @@ test("restores a backup after a reset", async ({ page }) => {
   await page.getByRole("button", { name: "Restore", exact: true }).click();
   await expect(page.getByText(`${counts.places} places added.`)).toBeVisible();
 
-  await page.getByRole("button", { name: "Show on the map" }).click();
+  await page.getByRole("button", { name: "Show on map" }).click();
   await expect(getCountryFill(page, "FR")).toBeAttached();
   await page.getByRole("tab", { name: "Lists" }).click();
   await expect(page.getByRole("button", { name: /^Coffee/ }).first()).toBeVisible();

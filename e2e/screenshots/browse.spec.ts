@@ -49,7 +49,7 @@ test("the sample journal", async ({ page }) => {
   await captureScreenshot(page, "list-editor-error");
   await pressButton(page, "Close");
   await captureScreenshot(page, "list-editor-discard");
-  await pressButton(page, "Discard");
+  await pressButton(page, "Discard list");
 
   await pressButton(page, "Edit");
   await captureScreenshot(page, "lists-edit");
@@ -79,6 +79,29 @@ test("the sample journal", async ({ page }) => {
   await captureScreenshot(page, "stats-all-countries");
   await pressButton(page, /^Japan,/);
   await captureScreenshot(page, "country-places");
+});
+
+test("failed list changes", async ({ page }) => {
+  await openApp(page, "/lists");
+  await runDevCommand(page, "createList", { name: "Coffee", color: "#A8730A" });
+  await runDevCommand(page, "failWrites");
+
+  await pressButton(page, "New list");
+  await page.getByLabel("List name").fill("Beaches");
+  await pressButton(page, "Create list");
+  await captureScreenshot(page, "list-editor-write-failure");
+  await pressButton(page, "Close");
+  await pressButton(page, "Discard list");
+
+  await pressButton(page, "Edit");
+  await pressButton(page, "Options for Coffee");
+  await pressButton(page, "Move up");
+  await captureScreenshot(page, "lists-reorder-failure");
+
+  await pressButton(page, "Options for Coffee");
+  await pressButton(page, "Delete list");
+  await page.getByTestId("confirm-dialog").getByRole("button", { name: "Delete list" }).click();
+  await captureScreenshot(page, "lists-delete-failure");
 });
 
 test.describe("a small phone", () => {

@@ -12,7 +12,7 @@ function parseName(name: string, editedList?: List) {
 
 test.each([
   ["a blank name", "   ", "Give your list a name."],
-  ["41 characters", "a".repeat(41), "Use 40 characters or fewer."],
+  ["41 characters", "a".repeat(41), "Shorten the name to 40 characters or fewer."],
   ["a used name in another case", " NATURE ", "You already have a list with this name."],
   ["a used name with a combining accent", "CAFE\u0301S", "You already have a list with this name."],
 ])("refuses %s", (_name, name, expected) => {

@@ -52,6 +52,6 @@ export const backup = {
     listsAdded: { one: "1 list added.", other: "%{count} lists added." },
     replace: { one: "1 duplicate replaced.", other: "%{count} duplicates replaced." },
     keep: { one: "1 duplicate left as it was.", other: "%{count} duplicates left as they were." },
-    showMap: "Show on the map",
+    showMap: "Show on map",
   },
 };

@@ -6,7 +6,7 @@ export const lists = {
   showOnMap: "Show on map",
   goToMap: "Go to the map",
   summary: "%{places} in %{countries}",
-  failureDetail: "Nothing was lost. Free some space on your phone, then try again.",
+  failureDetail: "Nothing was lost. Free up some space on your phone and try again.",
   search: {
     placeholder: "Search your places",
     noResultsTitle: "No places found",
@@ -17,7 +17,7 @@ export const lists = {
     moveUp: "Move up",
     moveDown: "Move down",
     position: "%{name} is now %{position} of %{total}",
-    failure: "The new order wasn’t saved",
+    failure: "Couldn’t save the new order",
   },
   menu: { label: "Options for %{name}", edit: "Rename or recolour", delete: "Delete list" },
   deletion: {
@@ -28,7 +28,7 @@ export const lists = {
     },
     emptyMessage: "This list holds no places.",
     success: "“%{name}” deleted",
-    failure: "The list wasn’t deleted",
+    failure: "Couldn’t delete this list",
   },
   editor: {
     newTitle: "New List",
@@ -38,16 +38,18 @@ export const lists = {
     color: "Colour",
     create: "Create list",
     save: "Save changes",
-    failure: "The list wasn’t saved",
+    failure: "Couldn’t save this list",
     errors: {
       nameRequired: "Give your list a name.",
-      nameTooLong: "Use %{limit} characters or fewer.",
+      nameTooLong: "Shorten the name to %{limit} characters or fewer.",
       nameInUse: "You already have a list with this name.",
     },
     discard: {
       newTitle: "Discard this list?",
       editTitle: "Discard your changes?",
-      confirm: "Discard",
+      message: "What you’ve entered hasn’t been saved.",
+      newConfirm: "Discard list",
+      editConfirm: "Discard changes",
       cancel: "Keep editing",
     },
   },

@@ -4,10 +4,10 @@ export const support = {
   message: "Message",
   messagePlaceholder: "What can we help with?",
   messageRequired: "Write a message first.",
-  messageTooLong: "Keep your message to %{limit} characters.",
+  messageTooLong: "Shorten your message to %{limit} characters or fewer.",
   email: "Email (optional)",
   emailPlaceholder: "you@example.com",
-  emailHint: "Add it if you would like a reply.",
+  emailHint: "Add it if you’d like a reply.",
   emailInvalid: "Enter an email address like you@example.com, or leave it empty.",
   disclosure: "We send only what you write here and the app’s version, never your journal.",
   send: "Send message",
@@ -15,7 +15,7 @@ export const support = {
   failed: {
     title: "Your message wasn’t sent",
     unreachable: "Your text is still here. Check your connection and try again.",
-    rateLimited: "You have sent a lot of messages. Your text is still here; try again in an hour.",
+    rateLimited: "You’ve sent a lot of messages. Your text is still here; try again in an hour.",
   },
   sent: {
     title: "Message sent",

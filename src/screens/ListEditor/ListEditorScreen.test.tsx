@@ -51,7 +51,7 @@ describe("the editor", () => {
     await enterNewList("Beaches");
     failNextWrite(runtime);
     await pressButton("Create list");
-    expect(screen.getByText("The list wasn’t saved")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t save this list")).toBeOnTheScreen();
 
     await pressButton("Create list");
     expect(getListNames()).toContain("Beaches");

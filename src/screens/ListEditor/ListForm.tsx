@@ -121,7 +121,10 @@ export function ListForm({ list }: { list?: List }): ReactElement {
       <ConfirmDialog
         isVisible={isDiscardDialogVisible}
         title={translate(list ? "lists.editor.discard.editTitle" : "lists.editor.discard.newTitle")}
-        confirmLabel={translate("lists.editor.discard.confirm")}
+        message={translate("lists.editor.discard.message")}
+        confirmLabel={translate(
+          list ? "lists.editor.discard.editConfirm" : "lists.editor.discard.newConfirm",
+        )}
         cancelLabel={translate("lists.editor.discard.cancel")}
         isDestructive
         onConfirm={discardChanges}

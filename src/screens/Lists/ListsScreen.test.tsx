@@ -133,7 +133,7 @@ describe("edit mode", () => {
     failNextWrite(runtime);
     await pressButton("Delete list");
 
-    expect(screen.getByText("The list wasn’t deleted")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t delete this list")).toBeOnTheScreen();
     expect(getListNames()).toContain("Coffee");
   });
 
@@ -142,7 +142,7 @@ describe("edit mode", () => {
     failNextWrite(runtime);
     await pressButton("Move down");
 
-    expect(screen.getByText("The new order wasn’t saved")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t save the new order")).toBeOnTheScreen();
   });
 
   test("offers no deletion for a built-in list", async () => {
