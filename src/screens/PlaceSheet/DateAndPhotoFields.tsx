@@ -3,10 +3,10 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useStore } from "zustand";
 
 import { getPhotoSuggestions } from "@/features/photos/getPhotoSuggestions";
 import { PhotoField } from "@/features/photos/PhotoField";
+import { usePhoto } from "@/features/photos/usePhoto";
 import { formatLongDate } from "@/lib/calendarDate";
 import { isSameCoordinate } from "@/lib/coordinates";
 import { translate } from "@/locales/translate";
@@ -34,11 +34,10 @@ export function DateAndPhotoFields({
   const { field: visitedAt } = useController<PlaceValues, "visitedAt">({ name: "visitedAt" });
   const { field: coordinate } = useController<PlaceValues, "coordinate">({ name: "coordinate" });
   const { field: photo } = useController<PlaceValues, "photo">({ name: "photo" });
-  const savedPhotoId = useStore(stores.draft, ({ draft }) => draft?.initialValues.photo?.id);
+  const savedPhoto = usePhoto(photo.value?.id ?? null);
   const [previousDate] = useState(isNewPlace ? stores.draft.getState().previousVisitDate : null);
 
-  const pickedPhoto = photo.value?.id === savedPhotoId ? null : photo.value;
-  const photoSuggestions = pickedPhoto && getPhotoSuggestions(pickedPhoto);
+  const photoSuggestions = photo.value && !savedPhoto ? getPhotoSuggestions(photo.value) : null;
   const offeredDate = photoSuggestions?.visitDate ?? previousDate;
   const offeredDateKey = photoSuggestions?.visitDate ? "photoDate" : "previousDate";
   const offeredCoordinate = photoSuggestions?.coordinate;
