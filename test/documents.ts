@@ -15,15 +15,15 @@ import { createPickedDocument } from "./fakes/createFakeDocumentExchange";
 export async function ignoreProgress(): Promise<void> {}
 
 /** Returns a progress callback that never resolves its call number `callCount`, as in a killed app. */
-export function createKillSwitch(callCount: number) {
+export function createStallingProgress(callCount: number) {
   let remainingCount = callCount;
-  let notifyKilled = () => {};
-  const killed = new Promise<void>((resolve) => (notifyKilled = resolve));
+  let notifyStalled = () => {};
+  const stalled = new Promise<void>((resolve) => (notifyStalled = resolve));
   function reportProgress(): Promise<void> {
     remainingCount -= 1;
-    return remainingCount > 0 ? Promise.resolve() : new Promise(notifyKilled);
+    return remainingCount > 0 ? Promise.resolve() : new Promise(notifyStalled);
   }
-  return { reportProgress, killed };
+  return { reportProgress, stalled };
 }
 
 export async function writeToText(runtime: Runtime, source: DocumentSource): Promise<string> {

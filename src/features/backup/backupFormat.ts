@@ -22,7 +22,7 @@ export const MAX_RECORD_LENGTH = 3_000_000;
 export const MAX_RECORD_COUNTS = { lists: 10_000, places: 100_000, photos: 100_000 };
 
 export type RecordCounts = typeof MAX_RECORD_COUNTS;
-export type RecordKind = keyof RecordCounts;
+type RecordKind = keyof RecordCounts;
 
 export const RECORD_KINDS: readonly RecordKind[] = ["lists", "places", "photos"];
 

@@ -72,7 +72,7 @@ export function createJsonSplitter(): JsonSplitter {
       separatorIndex = findSeparator(buffer, startIndex, SEPARATORS_BY_STATE[state]);
     }
     pendingText = buffer.slice(startIndex);
-    if (state === "afterObject") assertBlank(pendingText);
+    if (state === "beforeObject" || state === "afterObject") assertBlank(pendingText);
   }
 
   return {

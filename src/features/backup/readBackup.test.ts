@@ -121,13 +121,13 @@ it.each<[string, (text: string) => string]>([
 
 it.each<[string, () => string]>([
   [
-    "the position of place 2, “Rio”.",
+    "the coordinates of place 2, “Rio”.",
     () => editBackup(({ places }) => Object.assign(places[1], { title: "Rio", latitude: 91 })),
   ],
   ["the title of place 1.", () => editBackup(({ places }) => (places[0].title = 7))],
   ["the colour of list 2, “Nature”.", () => editBackup(({ lists }) => (lists[1].color = "red"))],
   ["the picture of photo 2.", () => editBackup(({ photos }) => (photos[1].thumbnail = "?"))],
-  ["damaged at place 1.", () => backupText.replace('"latitude":', '"latitude":x')],
+  ["can’t read place 1.", () => backupText.replace('"latitude":', '"latitude":x')],
 ])("tells the user about %s", async (expectedText, createText) => {
   const runtime = await createTestRuntime();
   const error = await restoreText(runtime, createText()).catch((error) => error);
@@ -174,6 +174,18 @@ it("refuses a file past the size limit without reading it", async () => {
 
   await expect(reading).rejects.toMatchObject({ reason: "tooLarge" });
   expect(document.read).not.toHaveBeenCalled();
+});
+
+it.each([
+  ["an array", JSON.stringify(Array(100_000).fill({ lat: 1 }))],
+  ["an object", JSON.stringify({ locations: Array(100_000).fill({ lat: 1 }) })],
+])("refuses another app's large file that is %s from its first chunk", async (_name, text) => {
+  const reportProgress = jest.fn(ignoreProgress);
+
+  const reading = readBackup(await createTestRuntime(), createPickedDocument(text), reportProgress);
+
+  await expect(reading).rejects.toMatchObject({ reason: "notBackup" });
+  expect(reportProgress).not.toHaveBeenCalled();
 });
 
 it("releases the picked file after a refusal", async () => {

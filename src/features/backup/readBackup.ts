@@ -32,10 +32,14 @@ export interface Backup {
 
 interface BackupDraft extends Omit<Backup, "createdAt"> {
   hasFormatName: boolean;
+  unknownEntryCount: number;
   version?: number;
   createdAt?: string;
   counts?: RecordCounts;
 }
+
+// Another app's large JSON file is refused without reading it to the end.
+const MAX_UNKNOWN_ENTRY_COUNT = 1_000;
 
 const CONTENT_REASONS = new Set<BackupErrorReason>(["damaged", "truncated", "newerVersion"]);
 
@@ -45,7 +49,13 @@ export async function readBackup(
   document: PickedDocument,
   reportProgress: ReportProgress,
 ): Promise<Backup> {
-  const draft: BackupDraft = { hasFormatName: false, lists: [], places: [], photos: [] };
+  const draft: BackupDraft = {
+    hasFormatName: false,
+    unknownEntryCount: 0,
+    lists: [],
+    places: [],
+    photos: [],
+  };
   try {
     await streamBackupEntries(document, (entry) => addEntry(runtime, draft, entry), reportProgress);
     return completeBackup(draft);
@@ -94,11 +104,19 @@ async function addEntry(runtime: Runtime, draft: BackupDraft, entry: BackupEntry
       draft.photos.push({ ...photo, stagedPath });
       break;
     }
+    default:
+      draft.unknownEntryCount += 1;
+      if (!draft.hasFormatName && draft.unknownEntryCount > MAX_UNKNOWN_ENTRY_COUNT) {
+        throw new BackupError(
+          "notBackup",
+          `No format in ${MAX_UNKNOWN_ENTRY_COUNT} unknown entries`,
+        );
+      }
   }
   assertCountsWithinLimits(countRecords(draft));
 }
 
-export function countRecords({ lists, places, photos }: Omit<Backup, "createdAt">): RecordCounts {
+function countRecords({ lists, places, photos }: Omit<Backup, "createdAt">): RecordCounts {
   return { lists: lists.length, places: places.length, photos: photos.length };
 }
 

@@ -3,7 +3,7 @@ import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
 import {
   createBackupText,
-  createKillSwitch,
+  createStallingProgress,
   createPhoto,
   createPhotoPlace,
   ignoreProgress,
@@ -152,11 +152,11 @@ describe("all or nothing", () => {
   it.each([1, 2, 3])(
     "changes nothing when the app is killed at progress call %d",
     async (callCount) => {
-      const { reportProgress, killed } = createKillSwitch(callCount);
+      const { reportProgress, stalled } = createStallingProgress(callCount);
       void readBackup(runtime, createPickedDocument(text), reportProgress).then((backup) =>
         restoreBackup(runtime, backup, "replace", reportProgress),
       );
-      await killed;
+      await stalled;
 
       const relaunched = await createTestRuntime(runtime.services);
       cleanUpPhotos(relaunched);

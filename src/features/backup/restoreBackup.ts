@@ -22,7 +22,7 @@ export interface RestoreResult {
 }
 
 /**
- * Merges `backup` into the journal and uses up its staged thumbnails. It is all or nothing even
+ * Merges `backup` into the journal and consumes its staged thumbnails. It is atomic even
  * when the app is killed: the thumbnails move first and replace no usable file, one transaction
  * then writes every record, and the clean-up at launch removes a thumbnail without a record.
  */

@@ -4,7 +4,11 @@ import { EPOCH_TIMESTAMP } from "@/db/timestamps";
 
 import { generateLegacyEntries } from "../../../dev/sample/generateLegacyEntries";
 import { createTestRuntime } from "../../../test/createTestRuntime";
-import { createKillSwitch, ignoreProgress, readJournalSnapshot } from "../../../test/documents";
+import {
+  createStallingProgress,
+  ignoreProgress,
+  readJournalSnapshot,
+} from "../../../test/documents";
 import { migrateLegacyStore } from "./migrateLegacyStore";
 import { LEGACY_STORAGE_KEY } from "./readLegacyStore";
 
@@ -174,9 +178,9 @@ describe("a run", () => {
     const entries = generateLegacyEntries(200).map((entry) => ({ ...entry, photoUri: PHOTO_URI }));
     const uninterrupted = await migrateEntries(entries);
     const runtime = await createLegacyPhone(entries);
-    const { reportProgress, killed } = createKillSwitch(callCount);
+    const { reportProgress, stalled } = createStallingProgress(callCount);
     void migrateLegacyStore(runtime, reportProgress);
-    await killed;
+    await stalled;
 
     const relaunched = await createTestRuntime(runtime.services);
     const result = await migrateLegacyStore(relaunched, ignoreProgress);

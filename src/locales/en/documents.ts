@@ -21,8 +21,8 @@ export const documents = {
     damaged: "Part of this backup is damaged. Try another copy of it.",
   },
   damage: {
-    inRecord: "This backup is damaged at %{record}. Try another copy of it.",
-    inField: "This backup is damaged at the %{field} of %{record}. Try another copy of it.",
+    inRecord: "This backup is damaged: we can’t read %{record}. Try another copy.",
+    inField: "This backup is damaged: we can’t read the %{field} of %{record}. Try another copy.",
     records: { lists: "list %{number}", places: "place %{number}", photos: "photo %{number}" },
     namedRecord: "%{record}, “%{name}”",
     fields: {
@@ -30,8 +30,8 @@ export const documents = {
       name: "name",
       color: "colour",
       sortOrder: "order",
-      latitude: "position",
-      longitude: "position",
+      latitude: "coordinates",
+      longitude: "coordinates",
       address: "address",
       city: "city",
       countryCode: "country",

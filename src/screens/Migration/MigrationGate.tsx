@@ -9,7 +9,7 @@ import { MigrationProgress } from "./MigrationProgress";
 import { MigrationSummary } from "./MigrationSummary";
 import { useMigration } from "./useMigration";
 
-/** Holds back the app, with its sync and photo clean-up, until the legacy places are carried over. */
+/** Defers the app, with its sync and photo clean-up, until the legacy store is migrated. */
 export function MigrationGate({ children }: PropsWithChildren): ReactNode {
   const { state, progress, retry, close } = useMigration();
   const continueLabel = translate("migration.continue");
