@@ -6,6 +6,8 @@ import type { Place } from "@/db/records";
 import { isSameCoordinate } from "@/lib/coordinates";
 import { translate } from "@/locales/translate";
 
+import { titleSchema } from "../places/placeFieldSchemas";
+
 export const MAX_CONCURRENT_LOOKUPS = 6;
 
 export interface BatchOutcome {
@@ -78,6 +80,8 @@ function buildChanges(place: Place, result: ReverseGeocodeResult | null): PlaceC
   if (!result) return { geocodeState: "failed" };
   const isUntitledPhoto =
     place.source === "photo" && place.title === translate("common.untitledPlace");
-  const title = isUntitledPhoto && result.city ? result.city : place.title;
+  // A city name can be longer than a title may be.
+  const cityTitle = titleSchema.safeParse(result.city).data;
+  const title = isUntitledPhoto && cityTitle ? cityTitle : place.title;
   return { ...result, title, geocodeState: "done" };
 }

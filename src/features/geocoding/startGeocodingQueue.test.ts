@@ -71,6 +71,16 @@ describe("results", () => {
     expect(readPlace(id)?.title).toBe(expectedTitle);
   });
 
+  it("does not title a photo place with a city name that is too long for a title", async () => {
+    const result = { address: null, city: "x".repeat(121), countryCode: "FR" };
+    jest.spyOn(api, "reverseGeocode").mockResolvedValue(result);
+    const { id } = createPendingPlace({ source: "photo", title: "Untitled place" });
+
+    await runQueue();
+
+    expect(readPlace(id)).toMatchObject({ title: "Untitled place", city: result.city });
+  });
+
   it("discards the reply for a position that the place has left", async () => {
     const sendReply = api.deferNextReply();
     const { id } = createPendingPlace();
