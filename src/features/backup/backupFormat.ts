@@ -94,12 +94,7 @@ export const backupPhotoSchema = z.object({
   takenAt: timestampSchema.nullable(),
   latitude: latitudeSchema.nullable(),
   longitude: longitudeSchema.nullable(),
-  // `z.base64()` would decode each thumbnail a second time.
-  thumbnail: z
-    .string()
-    .regex(/^[A-Za-z0-9+/]+={0,2}$/)
-    .refine((text) => text.length % 4 === 0)
-    .nullable(),
+  thumbnail: z.base64().min(1).nullable(),
 });
 
 export type BackupPhoto = z.infer<typeof backupPhotoSchema>;

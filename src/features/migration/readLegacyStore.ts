@@ -37,13 +37,16 @@ export async function readLegacyStore(storage: KeyValueStorage): Promise<unknown
 
 /** The parser must see the entries once each and in order, because it numbers identical ones. */
 export function createLegacyEntryParser(): (storedEntry: unknown) => LegacyEntry {
+  const encoder = new TextEncoder();
   const occurrenceCounts = new Map<string, number>();
 
   return (storedEntry) => {
     const json = JSON.stringify(storedEntry);
     const occurrenceIndex = occurrenceCounts.get(json) ?? 0;
     occurrenceCounts.set(json, occurrenceIndex + 1);
-    const placeId = createUuidV5(`place:${occurrenceIndex}:${json}`, LEGACY_UUID_NAMESPACE);
+    // `uuid` would encode a string in JavaScript, a byte at a time.
+    const nameBytes = encoder.encode(`place:${occurrenceIndex}:${json}`);
+    const placeId = createUuidV5(nameBytes, LEGACY_UUID_NAMESPACE);
 
     const dateText = readText(storedEntry, "date").trim();
     return {
