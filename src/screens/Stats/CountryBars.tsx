@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { SectionHeader } from "@/components/SectionHeader";
 import { Text } from "@/components/Text";
 import type { CountryStat } from "@/db/readJournalStats";
+import { getCountryName } from "@/lib/countries";
 import { translate } from "@/locales/translate";
 import { SPACING } from "@/theme/tokens";
 
@@ -12,11 +13,22 @@ import { CountryBar } from "./CountryBar";
 
 const COLLAPSED_COUNTRY_COUNT = 4;
 
-/** `countries` must be sorted by descending place count. */
+const nameCollator = new Intl.Collator("en");
+
+function compareCountries(first: CountryStat, second: CountryStat): number {
+  return (
+    second.placeCount - first.placeCount ||
+    nameCollator.compare(getCountryName(first.countryCode), getCountryName(second.countryCode))
+  );
+}
+
 export function CountryBars({ countries }: { countries: readonly CountryStat[] }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleCountries = isExpanded ? countries : countries.slice(0, COLLAPSED_COUNTRY_COUNT);
-  const maxPlaceCount = countries[0]?.placeCount ?? 0;
+  const sortedCountries = useMemo(() => [...countries].sort(compareCountries), [countries]);
+  const visibleCountries = isExpanded
+    ? sortedCountries
+    : sortedCountries.slice(0, COLLAPSED_COUNTRY_COUNT);
+  const maxPlaceCount = sortedCountries[0]?.placeCount ?? 0;
   const toggle = {
     label: translate(isExpanded ? "stats.showFewer" : "stats.showAll"),
     onPress: () => setIsExpanded(!isExpanded),

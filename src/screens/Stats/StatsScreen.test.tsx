@@ -65,12 +65,19 @@ test("a recent visit opens its place", async () => {
   expect(screen).toHavePathname(`/place/${place?.id}`);
 });
 
+test("sorts countries with equal counts by name", async () => {
+  await openStats(["CH", "DE", "NO", "NO"].map((countryCode) => ({ countryCode })));
+
+  const names = screen.getAllByText(/^(Germany|Norway|Switzerland)$/);
+  expect(names.map(({ props }) => props.children)).toEqual(["Norway", "Germany", "Switzerland"]);
+});
+
 test("Show all reveals the remaining countries", async () => {
   await openStats(["DE", "ES", "FR", "IT", "PT"].map((countryCode) => ({ countryCode })));
-  expect(screen.queryByRole("button", { name: "Portugal, 1 place" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Spain, 1 place" })).toBeNull();
 
   await pressButton("Show all");
-  expect(screen.getByRole("button", { name: "Portugal, 1 place" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Spain, 1 place" })).toBeOnTheScreen();
 });
 
 test("a country's bar opens only that country's places", async () => {
