@@ -3,10 +3,11 @@ import { ScrollView, View } from "react-native";
 
 import { translate } from "@/locales/translate";
 import { createStyles } from "@/theme/createStyles";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
 
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
-import { Text } from "./Text";
+import { MaxFontScaleContext, Text } from "./Text";
 
 type ConfirmDialogProps = {
   isVisible: boolean;
@@ -54,7 +55,9 @@ export function ConfirmDialog({
               {message}
             </Text>
           )}
-          <View style={styles.actions}>
+        </ScrollView>
+        <View style={styles.actions}>
+          <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
             <Button
               variant={isDestructive ? "danger" : "primary"}
               label={confirmLabel}
@@ -68,8 +71,8 @@ export function ConfirmDialog({
               isDisabled={isLoading}
               onPress={onCancel}
             />
-          </View>
-        </ScrollView>
+          </MaxFontScaleContext>
+        </View>
       </View>
     </Overlay>
   );
@@ -84,6 +87,6 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.xxl },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xxl },
+  actions: { gap: spacing.sm, padding: spacing.xl },
 }));

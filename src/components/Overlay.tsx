@@ -64,5 +64,11 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flex: 1, alignItems: "center", padding: SPACING.lg, pointerEvents: "box-none" },
+  content: {
+    flex: 1,
+    alignItems: "center",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    pointerEvents: "box-none",
+  },
 });
