@@ -13,7 +13,7 @@ type IconTileProps = {
   tone?: Tone;
   /** A list's colour, which replaces `tone` and fills the tile. */
   color?: string;
-  /** Draws the icon in `color` on a tint of it, as the placeholder for a photo. */
+  /** Draws the icon on a tint of `color`, as the placeholder for a photo. */
   isSoft?: boolean;
 };
 
@@ -28,7 +28,9 @@ export function IconTile({
 
   function getColors(): [background: string, foreground: string] {
     if (!color) return [colors[TONES[tone].background], colors[TONES[tone].foreground]];
-    return isSoft ? [withOpacity(color, isDark ? 0.22 : 0.13), color] : [color, colors.onSwatch];
+    if (!isSoft) return [color, colors.onSwatch];
+    // On a dark tint, a list's own colour has a contrast below 3:1.
+    return isDark ? [withOpacity(color, 0.34), colors.text] : [withOpacity(color, 0.13), color];
   }
   const [backgroundColor, iconColor] = getColors();
 

@@ -13,8 +13,8 @@ export const PREVIEW_PADDING = { ...NO_PADDING, top: 28 };
 const EDGE_MARGIN = 22;
 const WORLD_CAMERA: MapCamera = { center: { latitude: 30, longitude: 10 }, zoom: MIN_ZOOM };
 const MAX_MARKER_COUNT = 16;
-/** In points. Pins may overlap as long as a third of each head shows. */
-const MIN_MARKER_DISTANCE = 10;
+/** In points. Pins may overlap as long as nearly half of each head shows. */
+const MIN_MARKER_DISTANCE = 16;
 
 function isPinInside({ x, y }: Point, { width, height }: Size): boolean {
   return x >= PIN_WIDTH / 2 && x <= width - PIN_WIDTH / 2 && y >= PIN_HEIGHT && y <= height;

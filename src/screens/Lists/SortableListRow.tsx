@@ -9,12 +9,14 @@ import Sortable from "react-native-sortables";
 import { Card } from "@/components/Card";
 import { ColorDot } from "@/components/ColorDot";
 import { IconButton } from "@/components/IconButton";
+import { MaxFontScaleContext } from "@/components/Text";
 import { useIsNarrowLayout } from "@/components/useIsNarrowLayout";
 import type { List } from "@/db/records";
 import { ListMenu } from "@/features/lists/ListMenu";
 import { ListTile } from "@/features/lists/ListTile";
 import { translate } from "@/locales/translate";
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 import { ListRow } from "./ListRow";
@@ -80,14 +82,16 @@ export function SortableListRow({
   return (
     <>
       <Card>
-        <ListRow
-          list={list}
-          placeCount={placeCount}
-          leading={isNarrow ? <ColorDot color={list.color} /> : <ListTile list={list} />}
-          trailing={controls}
-          numberOfLines={1}
-          style={styles.row}
-        />
+        <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+          <ListRow
+            list={list}
+            placeCount={placeCount}
+            leading={isNarrow ? <ColorDot color={list.color} /> : <ListTile list={list} />}
+            trailing={controls}
+            numberOfLines={1}
+            style={styles.row}
+          />
+        </MaxFontScaleContext>
       </Card>
       <ListMenu
         list={list}
