@@ -1,6 +1,7 @@
 import { FilterMode, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
 
 import { loadCountryShapes } from "@/features/map/countryShapes";
+import { RADIANS_PER_DEGREE } from "@/lib/mercator";
 
 import {
   buildCountryPath,
@@ -10,7 +11,7 @@ import {
 } from "./drawGlobeTexture";
 import { GLOBE_SHADER } from "./globeShader";
 import { selectGlobePins } from "./selectGlobePins";
-import { findCoordinateAt, RADIANS_PER_DEGREE } from "./sphere";
+import { findCoordinateAt } from "./sphere";
 
 const SIZE = 400;
 const NO_CONTENT = {
