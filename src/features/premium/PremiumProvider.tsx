@@ -8,9 +8,7 @@ import { getRemainingAllowance } from "./freeLimits";
 import { refreshPremiumStatus } from "./premiumStatus";
 import { PremiumGateContext, type PaywallReason, type PremiumGate } from "./usePremiumGate";
 
-// The Paywall unmounts before it has slid away, and iOS presents no share sheet or file picker
-// during that transition.
-const DOCUMENT_REASONS: readonly PaywallReason[] = ["export", "backup"];
+// The Paywall unmounts before it has slid away.
 const PAYWALL_DISMISSAL_MS = 600;
 
 export function PremiumProvider({ children }: PropsWithChildren): ReactElement {
@@ -29,7 +27,10 @@ export function PremiumProvider({ children }: PropsWithChildren): ReactElement {
 function createPremiumGate(stores: Stores): PremiumGate {
   let resumeBlockedAction: (() => void) | null = null;
 
-  async function ensurePremium(reason: PaywallReason): Promise<boolean> {
+  async function ensurePremium(
+    reason: PaywallReason,
+    { opensSystemSheet = false } = {},
+  ): Promise<boolean> {
     if (stores.settings.getState().premiumActive) return true;
     if (resumeBlockedAction) return false;
     await new Promise<void>((resolve) => {
@@ -37,7 +38,7 @@ function createPremiumGate(stores: Stores): PremiumGate {
       router.push({ pathname: "/paywall", params: { reason } });
     });
     const { premiumActive } = stores.settings.getState();
-    if (premiumActive && DOCUMENT_REASONS.includes(reason)) {
+    if (premiumActive && opensSystemSheet) {
       await new Promise((resolve) => setTimeout(resolve, PAYWALL_DISMISSAL_MS));
     }
     return premiumActive;

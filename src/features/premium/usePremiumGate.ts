@@ -15,7 +15,8 @@ export type PaywallReason = (typeof PAYWALL_REASONS)[number];
 
 /** Both checks open the Paywall when needed, and resolve to true when the action may proceed. */
 export interface PremiumGate {
-  ensurePremium(reason: PaywallReason): Promise<boolean>;
+  /** Set `opensSystemSheet` before a share sheet or picker, which iOS cannot show until the Paywall has gone. */
+  ensurePremium(reason: PaywallReason, options?: { opensSystemSheet: boolean }): Promise<boolean>;
   ensureAllowance(resource: LimitedResource, additionCount?: number): Promise<boolean>;
   /** The Paywall calls this when it unmounts, which resumes the blocked action. */
   notifyPaywallClosed(): void;

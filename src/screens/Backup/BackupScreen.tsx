@@ -24,7 +24,7 @@ export function BackupScreen(): ReactElement {
   const [missingThumbnailCount, setMissingThumbnailCount] = useState(0);
 
   async function requestBackup(): Promise<void> {
-    if (!(await gate.ensurePremium("backup"))) return;
+    if (!(await gate.ensurePremium("backup", { opensSystemSheet: true }))) return;
     const count = countMissingThumbnails(journal.database);
     if (count > 0) setMissingThumbnailCount(count);
     else await documentShare.start();

@@ -36,7 +36,7 @@ export function useRestore(): Restore {
   }, [files, stagedPhotos]);
 
   async function chooseFile(): Promise<void> {
-    if (!(await gate.ensurePremium("backup"))) return;
+    if (!(await gate.ensurePremium("backup", { opensSystemSheet: true }))) return;
     const outcome = await run(async (reportProgress) => {
       const document = await documents.pick();
       if (!document) return;

@@ -28,7 +28,7 @@ export function ExportScreen(): ReactElement {
   const header = { title: translate("dataExport.title"), onBack: router.back };
 
   async function startExport(): Promise<void> {
-    if (await gate.ensurePremium("export")) await documentShare.start();
+    if (await gate.ensurePremium("export", { opensSystemSheet: true })) await documentShare.start();
   }
 
   if (state) {
