@@ -65,9 +65,9 @@ class SyncRecord(Base):
     __table_args__ = (Index(None, "journal_id", "change_number"),)
     __mapper_args__ = {"polymorphic_on": "entity"}
 
-    journal_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Journal.id, ondelete="CASCADE"), primary_key=True
-    )
+    # A foreign key's check of each row would be a quarter of the upsert's time. A push and
+    # delete_journal both lock the journal's row instead, so no record outlives its journal.
+    journal_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     entity: Mapped[str] = mapped_column(primary_key=True)
     change_number: Mapped[int] = mapped_column(BigInteger)

@@ -9,6 +9,8 @@ from roamink.jobs import start_embedded_scheduler
 app = create_app()
 # Loading takes about a second, which would otherwise block the first request.
 load_geocoder()
-# A push allocates enough to trigger full collections. This excludes start-up objects from them.
+# A push allocates thousands of short-lived objects, which would trigger several collections, and
+# full ones would visit every start-up object.
+gc.set_threshold(20_000)
 gc.freeze()
 start_embedded_scheduler(app)

@@ -53,12 +53,6 @@ def upgrade() -> None:
         sa.Column("payload", sa.Text(), nullable=False),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("unreferenced_since", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["journal_id"],
-            ["journals.id"],
-            name=op.f("fk_sync_records_journal_id"),
-            ondelete="CASCADE",
-        ),
         sa.PrimaryKeyConstraint("journal_id", "id", "entity", name=op.f("pk_sync_records")),
     )
     op.create_index(

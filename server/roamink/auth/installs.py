@@ -63,7 +63,7 @@ def find_install(token: object) -> BoundInstall | None:
     if token_hash is None:
         return None
     # Not db.session, which would hold its connection for as long as a slow upload takes.
-    with db.engine.connect() as connection:
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         journal_id = connection.scalar(
             select(Install.journal_id).where(Install.token_hash == token_hash)
         )

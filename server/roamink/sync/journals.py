@@ -5,7 +5,7 @@ from sqlalchemy import delete, func, select, update
 from roamink.auth.installs import UnauthorizedError
 from roamink.database import db
 from roamink.media.storage import get_storage
-from roamink.models import Journal
+from roamink.models import Journal, SyncRecord
 
 
 def lock_journal(journal_id: UUID, *, shared: bool = False) -> bool:
@@ -35,6 +35,7 @@ def delete_journal(journal_id: UUID) -> None:
     """Delete the thumbnails first: if that fails, the install can still repeat the request."""
     lock_journal(journal_id)
     get_storage().delete_journal(journal_id)
+    db.session.execute(delete(SyncRecord).where(SyncRecord.journal_id == journal_id))
     db.session.execute(delete(Journal).where(Journal.id == journal_id))
     db.session.commit()
 

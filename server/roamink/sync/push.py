@@ -23,23 +23,26 @@ from roamink.sync.schemas import (
 RecordKey = tuple[str, str]
 
 RECORD_ADAPTER: TypeAdapter[JournalRecord] = TypeAdapter(JournalRecord)
-BATCH_ADAPTER = TypeAdapter(list[JournalRecord])
 ACCEPTED = AcceptedResult()
 
+# Each column arrives as one text of a value per line, in which an empty line is NULL. PostgreSQL
+# splits that several times faster than it extracts the columns from a JSON array.
 # A photo has no updated_at, so the comparison is never true and a stored photo never changes.
 UPSERT_BATCH = text("""
     INSERT INTO sync_records AS stored
         (journal_id, id, entity, change_number, updated_at, photo_id, payload)
-    SELECT :journal_id, fields.id, fields.entity, :previous_change_number + batch.position,
-        fields."updatedAt", fields."photoId", batch.payload
-    FROM json_array_elements(CAST(:batch AS json)) WITH ORDINALITY AS batch (payload, position),
-        json_to_record(batch.payload)
-            AS fields (id uuid, entity text, "updatedAt" timestamptz, "photoId" uuid)
+    SELECT :journal_id, CAST(id AS uuid), entity, :previous_change_number + position,
+        CAST(updated_at AS timestamptz), CAST(photo_id AS uuid), payload
+    FROM unnest(
+        string_to_array(:ids, chr(10)), string_to_array(:entities, chr(10)),
+        string_to_array(:versions, chr(10), ''), string_to_array(:photo_ids, chr(10), ''),
+        string_to_array(:payloads, chr(10))
+    ) WITH ORDINALITY AS batch (id, entity, updated_at, photo_id, payload, position)
     ON CONFLICT (journal_id, id, entity) DO UPDATE
     SET change_number = excluded.change_number, updated_at = excluded.updated_at,
         photo_id = excluded.photo_id, payload = excluded.payload
     WHERE excluded.updated_at > stored.updated_at
-    RETURNING entity, CAST(id AS text)
+    RETURNING change_number
 """)
 
 
@@ -69,6 +72,10 @@ def get_version(record: JournalRecord) -> str:
     return "" if isinstance(record, PhotoRecord) else record.updated_at
 
 
+def get_photo_id(record: JournalRecord) -> str:
+    return (record.photo_id or "") if isinstance(record, PlaceRecord) else ""
+
+
 def select_latest(records: Iterable[JournalRecord]) -> dict[RecordKey, JournalRecord]:
     """Keep one record per key, because an upsert cannot change a row twice."""
     latest: dict[RecordKey, JournalRecord] = {}
@@ -80,13 +87,20 @@ def select_latest(records: Iterable[JournalRecord]) -> dict[RecordKey, JournalRe
 
 
 def upsert_records(journal_id: UUID, records: list[JournalRecord]) -> set[RecordKey]:
-    """Return the keys of the records that were written."""
+    """Return the keys of the records that were stale, and so not written."""
+    previous_change_number = reserve_change_numbers(journal_id, len(records))
     parameters = {
         "journal_id": journal_id,
-        "previous_change_number": reserve_change_numbers(journal_id, len(records)),
-        "batch": BATCH_ADAPTER.dump_json(records).decode(),
+        "previous_change_number": previous_change_number,
+        "ids": "\n".join(record.id for record in records),
+        "entities": "\n".join(record.entity for record in records),
+        "versions": "\n".join(map(get_version, records)),
+        "photo_ids": "\n".join(map(get_photo_id, records)),
+        "payloads": "\n".join(record.model_dump_json() for record in records),
     }
-    return {(entity, id_) for entity, id_ in db.session.execute(UPSERT_BATCH, parameters).all()}
+    written_numbers = set(db.session.scalars(UPSERT_BATCH, parameters).all())
+    numbered_records = enumerate(records, start=previous_change_number + 1)
+    return {get_key(record) for number, record in numbered_records if number not in written_numbers}
 
 
 def load_records(journal_id: UUID, keys: set[RecordKey]) -> dict[RecordKey, JournalRecord]:
@@ -117,8 +131,7 @@ def push_records(journal_id: UUID, values: Sequence[object]) -> list[PushResult]
     """Write the batch and return a result for each value, in order. The caller commits."""
     parsed = [parse_record(value) for value in values]
     latest = select_latest(item for item in parsed if not isinstance(item, InvalidResult))
-    written_keys = upsert_records(journal_id, list(latest.values()))
-    stale_keys = latest.keys() - written_keys
+    stale_keys = upsert_records(journal_id, list(latest.values()))
     restart_photo_retention(journal_id, stale_keys)
     stored = latest | load_records(journal_id, stale_keys)
 

@@ -13,7 +13,7 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 
 
 class RecordModel(ApiModel):
-    model_config = ConfigDict(strict=True)
+    model_config = ConfigDict(strict=True, validate_by_name=False)
 
 
 class PlaceRecord(RecordModel):

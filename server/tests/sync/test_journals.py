@@ -1,6 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from tests.support.database import execute_sql
+from tests.support.device import Device
 from tests.support.images import create_image
 from tests.support.records import EPOCH, LATER, create_place
 
@@ -65,6 +68,20 @@ def test_deletion_removes_rows_installs_and_thumbnails(
     for table_name in ("journals", "installs", "sync_records"):
         assert execute_sql(database_url, f"TABLE {table_name}") == []
     assert list(settings.media_directory.iterdir()) == []
+
+
+def test_deletion_during_pushes_leaves_no_record(app, device, database_url):
+    def push_batch(_index):
+        body = {"records": [create_place() for _ in range(100)]}
+        Device(app.test_client(), device.token).request("POST", "/sync/push", json=body)
+
+    with ThreadPoolExecutor(4) as pool:
+        pushes = pool.map(push_batch, range(20))
+        next(pushes)
+        device.request("DELETE", "/sync/journal")
+        list(pushes)
+
+    assert execute_sql(database_url, "TABLE sync_records") == []
 
 
 def test_deletion_leaves_other_journals_intact(device, uploaded_photo, foreign_device):
