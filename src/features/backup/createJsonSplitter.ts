@@ -82,7 +82,6 @@ export function createJsonSplitter(): JsonSplitter {
   };
 }
 
-/** `trim` also removes a byte order mark. */
 function assertBlank(text: string): void {
   if (text.trim() !== "") throw new SyntaxError(`Unexpected text: ${text.slice(0, 20)}`);
 }

@@ -9,7 +9,6 @@ import {
   MAX_RECORD_LENGTH,
 } from "./backupFormat";
 import { createJsonSplitter, type JsonPosition } from "./createJsonSplitter";
-import { createUtf8Decoder } from "./createUtf8Decoder";
 
 /** A header value, or one element of a record array, with its top-level key. */
 export interface BackupEntry extends JsonPosition {
@@ -26,7 +25,7 @@ export async function streamBackupEntries(
 ): Promise<void> {
   assertWithinLimit("byteCount", document.byteCount, MAX_BACKUP_BYTE_COUNT);
 
-  const decodeChunk = createUtf8Decoder();
+  const decoder = new TextDecoder("utf-8", { fatal: true });
   const splitter = createJsonSplitter();
   let readByteCount = 0;
 
@@ -35,15 +34,20 @@ export async function streamBackupEntries(
     return new BackupError("damaged", message, { key, elementIndex });
   }
 
+  function decodeChunk(chunk: Uint8Array): string {
+    try {
+      return decoder.decode(chunk, { stream: true });
+    } catch {
+      throw new BackupError("damaged", `Invalid UTF-8 after byte ${readByteCount}`);
+    }
+  }
+
   await document.read(async (chunk) => {
     try {
       for (const { json, ...position } of splitter.split(decodeChunk(chunk))) {
         await handleEntry({ ...position, value: JSON.parse(json) });
       }
     } catch (error) {
-      if (error instanceof URIError) {
-        throw new BackupError("damaged", `Invalid UTF-8 after byte ${readByteCount}`);
-      }
       throw error instanceof SyntaxError ? createDamageError(error.message) : error;
     }
     if (splitter.getPendingFragment().json.length > MAX_RECORD_LENGTH) {
