@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useSegments } from "expo-router";
 import { useCallback } from "react";
 
 import type { Coordinate } from "@/lib/coordinates";
@@ -16,6 +16,7 @@ interface ShowOnMapOptions {
 /** Returns a function that opens the flat map, filtered and fitted to some places. */
 export function useShowOnMap(): (options: ShowOnMapOptions) => void {
   const { stores } = useRuntime();
+  const isAboveTabs = useSegments()[0] !== "(tabs)";
   return useCallback(
     ({ listId = null, coordinates }) => {
       const fitRequest = {
@@ -23,9 +24,10 @@ export function useShowOnMap(): (options: ShowOnMapOptions) => void {
       };
       stores.filter.setState({ listId });
       stores.map.setState({ mode: "flat", fitRequest });
-      if (router.canDismiss()) router.dismissAll();
+      // Within the tabs this would discard the screens of the tab that the user is leaving.
+      if (isAboveTabs) router.dismissAll();
       router.navigate("/");
     },
-    [stores],
+    [stores, isAboveTabs],
   );
 }

@@ -181,6 +181,15 @@ describe("a list's places", () => {
     expect(runtime.stores.filter.getState().listId).toBe(nature);
   });
 
+  test("are still open in the Lists tab after Show on map", async () => {
+    createPlaces(runtime.journal, 1, { listIds: [nature] });
+    await renderApp({ runtime, initialUrl: `/lists/${nature}` });
+    await pressButton("Show on map");
+    fireEvent.press(screen.getByRole("tab", { name: "Lists" }));
+
+    expect(screen).toHavePathname(`/lists/${nature}`);
+  });
+
   test("stay in the journal when the list is deleted", async () => {
     const { id } = createList("Coffee");
     createPlaces(runtime.journal, 3, { listIds: [id] });
