@@ -69,7 +69,11 @@ test("keeps the files of the draft's photo", async () => {
   const photo = await createPhotoFromUri(runtime, { uri: "library://asset-1" });
   const values = { title: "", coordinate: PARIS, listIds: [], visitedAt: "2026-10-15", notes: "" };
   await runtime.stores.draft.update({
-    draft: { placeId: null, initialValues: { ...values, photo: null }, values: { ...values, photo } },
+    draft: {
+      placeId: null,
+      initialValues: { ...values, photo: null },
+      values: { ...values, photo },
+    },
   });
 
   cleanUpPhotos(runtime);

@@ -6,11 +6,14 @@ const AUCKLAND = { latitude: -36.85, longitude: 174.76 };
 test.each([
   ["2023:12:30 23:04:00", "2023-12-31T02:04:00.000Z", SANTIAGO],
   ["2023:12:30 00:30:00", "2023-12-29T11:30:00.000Z", AUCKLAND],
-])("takes the day from the EXIF time %s, not from the instant %s", (exifTime, takenAt, location) => {
-  const takenTime = resolveTakenTime({ exifTime, creationTime: Date.parse(takenAt), location });
+])(
+  "takes the day from the EXIF time %s, not from the instant %s",
+  (exifTime, takenAt, location) => {
+    const takenTime = resolveTakenTime({ exifTime, creationTime: Date.parse(takenAt), location });
 
-  expect(takenTime).toEqual({ takenAt, localDate: "2023-12-30" });
-});
+    expect(takenTime).toEqual({ takenAt, localDate: "2023-12-30" });
+  },
+);
 
 test.each([null, "0000:00:00 00:00:00", "2023:02:30 10:00:00", "    :  :     :  :  "])(
   "estimates the day from the longitude when the EXIF time is %p",

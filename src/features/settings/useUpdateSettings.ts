@@ -9,14 +9,12 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const snackbar = useSnackbar();
 
   return (changes) => {
-    settings
-      .update(changes)
-      .catch(() =>
-        snackbar.show({
-          tone: "danger",
-          title: translate("settings.saveFailed"),
-          detail: translate("settings.saveFailedDetail"),
-        }),
-      );
+    settings.update(changes).catch(() =>
+      snackbar.show({
+        tone: "danger",
+        title: translate("settings.saveFailed"),
+        detail: translate("settings.saveFailedDetail"),
+      }),
+    );
   };
 }

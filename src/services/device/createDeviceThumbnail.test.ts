@@ -54,7 +54,9 @@ test("encodes a HEIC as a JPEG", async () => {
   const { image } = mockImage(3024, 4032);
 
   expect(await createDeviceThumbnail("file:///cache/IMG_1.heic")).toEqual(JPEG_BYTES);
-  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: SaveFormat.JPEG }));
+  expect(image.saveAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ format: SaveFormat.JPEG }),
+  );
 });
 
 test("deletes the manipulator's temporary file", async () => {
