@@ -53,6 +53,7 @@ export function Header({
           variant="headline"
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.title}
         >
