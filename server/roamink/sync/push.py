@@ -2,6 +2,7 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
+from pydantic_core import to_json
 from sqlalchemy import select, text, update
 
 from roamink.database import db
@@ -96,7 +97,7 @@ def upsert_records(journal_id: UUID, records: list[JournalRecord]) -> set[Record
         "entities": "\n".join(record.entity for record in records),
         "versions": "\n".join(map(get_version, records)),
         "photo_ids": "\n".join(map(get_photo_id, records)),
-        "payloads": "\n".join(record.model_dump_json() for record in records),
+        "payloads": b"\n".join(map(to_json, records)).decode(),
     }
     written_numbers = set(db.session.scalars(UPSERT_BATCH, parameters).all())
     numbered_records = enumerate(records, start=previous_change_number + 1)
