@@ -4,11 +4,8 @@ import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
 
 import { captureScreenshot } from "../support/captureScreenshot";
 import { openApp, runDevCommand } from "../support/preview";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/test";
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 async function captureRoute(page: Page, href: string, name: string): Promise<void> {
   await runDevCommand(page, "navigate", href);
