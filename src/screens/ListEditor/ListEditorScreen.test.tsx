@@ -4,6 +4,7 @@ import { BUILT_IN_LIST_IDS, BUILT_IN_LISTS } from "@/db/builtInLists";
 import { PALETTE } from "@/theme/palette";
 
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
+import { createList, getListNames } from "../../../test/listHelpers";
 import { failNextWrite, fillField } from "../../../test/placeSheetQueries";
 import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
@@ -15,14 +16,6 @@ let runtime: TestRuntime;
 beforeEach(async () => {
   runtime = await createTestRuntime();
 });
-
-function createList(name: string) {
-  return runtime.journal.lists.create({ name, color: PALETTE.ochre });
-}
-
-function getListNames() {
-  return runtime.journal.lists.findLive().map(({ name }) => name);
-}
 
 describe("the editor", () => {
   async function enterNewList(name: string) {
@@ -44,7 +37,7 @@ describe("the editor", () => {
     await pressButton("Create list");
 
     expect(screen.getByText("You already have a list with this name.")).toBeOnTheScreen();
-    expect(getListNames()).toHaveLength(4);
+    expect(getListNames(runtime)).toHaveLength(4);
   });
 
   test("keeps the name after a failed save and saves it on a retry", async () => {
@@ -54,7 +47,7 @@ describe("the editor", () => {
     expect(screen.getByText("Couldn’t save this list")).toBeOnTheScreen();
 
     await pressButton("Create list");
-    expect(getListNames()).toContain("Beaches");
+    expect(getListNames(runtime)).toContain("Beaches");
   });
 
   test("asks before discarding a typed name", async () => {
@@ -84,7 +77,7 @@ describe("the editor", () => {
   });
 
   test("opens after a purchase at the free limit", async () => {
-    ["First", "Second"].forEach(createList);
+    ["First", "Second"].forEach((name) => createList(runtime, name));
     await renderApp({ runtime, initialUrl: "/lists" });
     await pressButton("New list");
     expect(screen).toHavePathname("/paywall");
@@ -96,7 +89,7 @@ describe("the editor", () => {
   describe("when the free limit is reached while it is open", () => {
     beforeEach(async () => {
       await enterNewList("Beaches");
-      act(() => ["First", "Second"].forEach(createList));
+      act(() => ["First", "Second"].forEach((name) => createList(runtime, name)));
       await pressButton("Create list");
     });
 
@@ -110,7 +103,7 @@ describe("the editor", () => {
       await pressButton("Close");
 
       expect(screen.getByLabelText("List name")).toHaveDisplayValue("Beaches");
-      expect(getListNames()).not.toContain("Beaches");
+      expect(getListNames(runtime)).not.toContain("Beaches");
     });
   });
 });
@@ -135,7 +128,7 @@ describe("New list in the New Place sheet", () => {
   });
 
   test("keeps the draft through a purchase at the free limit", async () => {
-    ["First", "Second"].forEach(createList);
+    ["First", "Second"].forEach((name) => createList(runtime, name));
     await startNewList();
     await pressButton("Buy yearly");
     await saveNewList();

@@ -4,10 +4,10 @@ import { router } from "expo-router";
 import { BUILT_IN_LIST_IDS } from "@/db/builtInLists";
 import { createPhotoFromUri } from "@/features/photos/createPhotoFromUri";
 import { REFRESH_INTERVAL_MS } from "@/state/createPlacesQuery";
-import { PALETTE } from "@/theme/palette";
 
 import { createTestRuntime, type TestRuntime } from "../../../test/createTestRuntime";
 import { buildPlaceFields, createPlaces } from "../../../test/factories";
+import { createList, getListNames } from "../../../test/listHelpers";
 import { failNextWrite, fillField } from "../../../test/placeSheetQueries";
 import { pressButton } from "../../../test/pressButton";
 import { advanceTimers, renderApp } from "../../../test/renderApp";
@@ -21,14 +21,6 @@ let runtime: TestRuntime;
 beforeEach(async () => {
   runtime = await createTestRuntime();
 });
-
-function createList(name: string) {
-  return runtime.journal.lists.create({ name, color: PALETTE.ochre });
-}
-
-function getListNames() {
-  return runtime.journal.lists.findLive().map(({ name }) => name);
-}
 
 describe("the overview", () => {
   test("follows a change to the places", async () => {
@@ -103,7 +95,7 @@ describe("edit mode", () => {
     await openMenu("Travel");
     await pressButton("Move up");
 
-    expect(getListNames()).toEqual(["Memories", "Travel", "Nature", "Restaurants"]);
+    expect(getListNames(runtime)).toEqual(["Memories", "Travel", "Nature", "Restaurants"]);
   });
 
   test("the map's chips follow the new order", async () => {
@@ -117,7 +109,7 @@ describe("edit mode", () => {
   });
 
   test("deleting the map's filter list returns the map to All", async () => {
-    runtime.stores.filter.setState({ listId: createList("Coffee").id });
+    runtime.stores.filter.setState({ listId: createList(runtime, "Coffee").id });
     await openMenu("Coffee");
     await pressButton("Delete list");
     await pressButton("Delete list");
@@ -127,14 +119,14 @@ describe("edit mode", () => {
   });
 
   test("reports a failed deletion", async () => {
-    createList("Coffee");
+    createList(runtime, "Coffee");
     await openMenu("Coffee");
     await pressButton("Delete list");
     failNextWrite(runtime);
     await pressButton("Delete list");
 
     expect(screen.getByText("Couldn’t delete this list")).toBeOnTheScreen();
-    expect(getListNames()).toContain("Coffee");
+    expect(getListNames(runtime)).toContain("Coffee");
   });
 
   test("reports a failed move", async () => {
@@ -153,7 +145,7 @@ describe("edit mode", () => {
   });
 
   test("says how many places a list holds before deleting it", async () => {
-    createPlaces(runtime.journal, 3, { listIds: [createList("Coffee").id] });
+    createPlaces(runtime.journal, 3, { listIds: [createList(runtime, "Coffee").id] });
     await openMenu("Coffee");
     await pressButton("Delete list");
 
@@ -191,7 +183,7 @@ describe("a list's places", () => {
   });
 
   test("stay in the journal when the list is deleted", async () => {
-    const { id } = createList("Coffee");
+    const { id } = createList(runtime, "Coffee");
     createPlaces(runtime.journal, 3, { listIds: [id] });
     await renderApp({ runtime, initialUrl: `/lists/${id}` });
     await pressButton("Options for Coffee");
@@ -203,7 +195,7 @@ describe("a list's places", () => {
   });
 
   test("are replaced by a not-found state when the list is deleted elsewhere", async () => {
-    const { id } = createList("Coffee");
+    const { id } = createList(runtime, "Coffee");
     await renderApp({ runtime, initialUrl: `/lists/${id}` });
 
     act(() => runtime.journal.lists.remove(id));
